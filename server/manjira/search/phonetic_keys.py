@@ -1,0 +1,91 @@
+"""Keys that are equal for different spellings of the same sounds, at three levels of detail.
+
+    text          phonetic key    coarse key    skeleton
+    chaaleesaa    calis           slis          sls
+    गोविन्द         gobind          kpint         kpnt
+
+A change to these rules needs `python -m manjira reindex-search`.
+"""
+
+import re
+from functools import lru_cache
+
+from manjira.search.romanisation import SANSKRIT
+from manjira.search.spelling import split_plain_words
+
+# Keeps every index term far below PostgreSQL's limit of 2,046 bytes a lexeme.
+MAX_KEY_LENGTH = 200
+
+_PHONETIC_RULES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        # English spellings.
+        ("tion", "shan"),
+        ("ck|c(?=[oulrt])|(?<=i)c$|q", "k"),
+        ("x", "ks"),
+        # Regional readings of jña, and Tamil ḻa.
+        ("^gn|^jn|[dgj]ny|jn(?=a)", "gy"),
+        ("zh", "l"),
+        # Aspiration and the three sibilants are written inconsistently.
+        ("(?<=[bcdgjkpst])h+", ""),
+        ("tc", "c"),
+        ("f", "p"),
+        ("z", "j"),
+        ("(?<=[aeo])w$", "o"),
+        ("[vw]", "b"),
+        # Vowel length and diphthongs.
+        ("ee+", "i"),
+        ("oo+", "u"),
+        ("^aum", "om"),
+        ("ou", "au"),
+        ("(?<=.)ae", "e"),
+        ("(?<=[eiy])y+|(?<=.)y(?=[ie])|^y(?=e)", ""),
+        ("(?<=.)y(?![aou])", "i"),
+        # Vocalic r is read ri in the north and ru in the west and south.
+        ("(?<=[bdgkmpst])ru", "ri"),
+        # Doubled letters. No word starts with a doubled consonant, so "zzz" stays unmatchable.
+        (r"([aeiou])\1+", r"\1"),
+        (r"(?<=.)([a-z])\1+", r"\1"),
+    ]
+]
+_AFTER_FIRST_VOWEL = re.compile("(?<=[aeiou]).+")
+_CONSONANT_CLASSES = {"g": "k", "d": "t", "b": "p", "c": "s", "j": "s"}
+_COARSE_LETTERS = str.maketrans(_CONSONANT_CLASSES | {"e": "i", "y": "i"} | dict.fromkeys("ao "))
+_SKELETON_LETTERS = str.maketrans(_CONSONANT_CLASSES | dict.fromkeys("aeiouy "))
+
+
+def build_phonetic_key(text: str) -> str:
+    """Returns the keys of the words of `text`, separated by spaces."""
+    # Read as Sanskrit, a word has the same vowels in every script.
+    words = split_plain_words(text, SANSKRIT)
+    return " ".join(filter(None, map(_build_word_key, words)))[:MAX_KEY_LENGTH].strip()
+
+
+def build_coarse_key(phonetic_key: str) -> str:
+    """Merges what Tamil and Bengali do not distinguish: voicing, c, j and s, and a and o."""
+    return phonetic_key.translate(_COARSE_LETTERS)
+
+
+def build_skeleton(phonetic_key: str) -> str:
+    """Returns the consonants of the coarse key."""
+    return phonetic_key.translate(_SKELETON_LETTERS)
+
+
+@lru_cache(maxsize=20_000)
+def _build_word_key(word: str) -> str:
+    for pattern, replacement in _PHONETIC_RULES:
+        word = pattern.sub(replacement, word)
+    # After the first syllable an "a" may be a silent schwa: ganpati, ganapati, ram, rama.
+    return _AFTER_FIRST_VOWEL.sub(lambda match: match[0].replace("a", ""), word)
+
+
+_HONORIFICS = frozenset(
+    build_phonetic_key("shri shrimad shrimati smt ji pandit pt bhai lord").split()
+)
+_JOINED_HONORIFIC = re.compile(r"^sri(?=\w{3})|(?<=\w{3})ji$")
+
+
+def strip_honorifics(phonetic_key: str) -> str:
+    """Returns `phonetic_key` unchanged if it holds nothing but honorifics."""
+    words = [word for word in phonetic_key.split() if word not in _HONORIFICS]
+    return " ".join(_JOINED_HONORIFIC.sub("", word) for word in words) or phonetic_key
