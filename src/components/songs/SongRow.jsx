@@ -1,0 +1,123 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsCurrentSong } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import { commonStrings } from '../../strings/common';
+import { Ellipsis } from '../../theme/icons';
+import { WIDE_PRESSED_SCALE } from '../../theme/motion';
+import { sizes, spacing } from '../../theme/tokens';
+import { formatSongSubtitle, isSongPlayable } from '../../utils/songs';
+import { AppText } from '../ui/AppText';
+import { Artwork } from '../ui/Artwork';
+import { IconButton } from '../ui/IconButton';
+import { PressableScale } from '../ui/PressableScale';
+import { useRowLineCount } from './useRowLineCount';
+
+/**
+ * Other props, such as `accessibilityActions`, go to the row's pressable area.
+ *
+ * @param {object} props
+ * @param {import('../../api/schema').components['schemas']['Song']} props.song
+ * @param {(song: object) => void} props.onPress Not called for a withdrawn song.
+ * @param {import('react').ReactNode} [props.leading] Replaces the artwork.
+ * @param {import('react').ReactNode} [props.trailing] Replaces the menu button.
+ * @param {import('react').ReactNode} [props.accessory] Static content after the text, described by `accessoryLabel`.
+ * @param {boolean} [props.isCurrent] Overrides the match by song id, for a list that can hold a song twice.
+ * @param {{icon: object, label: string, onPress: () => void}[]} [props.extraActions] Added to the song's action sheet.
+ */
+export const SongRow = memo(function SongRow({
+  song,
+  onPress,
+  subtitle = formatSongSubtitle(song),
+  leading,
+  trailing,
+  accessory,
+  accessoryLabel,
+  isCurrent,
+  extraActions,
+  style,
+  ...pressableProps
+}) {
+  const { overlays } = useServices();
+  const isCurrentSong = useIsCurrentSong(song.id);
+  const lineCount = useRowLineCount();
+  const isPlayable = isSongPlayable(song);
+  const isHighlighted = isCurrent ?? isCurrentSong;
+  const playableTitleColor = isHighlighted ? 'accent' : 'textPrimary';
+  const secondLine = isPlayable ? subtitle : commonStrings.songUnavailable;
+  const openActions = () =>
+    overlays.open('songActions', { song, extraActions });
+
+  return (
+    <View style={[styles.row, style]}>
+      {leading}
+      <PressableScale
+        aria-label={[song.title, secondLine, accessoryLabel]
+          .filter(Boolean)
+          .join(', ')}
+        aria-selected={isHighlighted}
+        aria-disabled={!isPlayable}
+        pressedScale={WIDE_PRESSED_SCALE}
+        onPress={() => isPlayable && onPress(song)}
+        onLongPress={openActions}
+        style={styles.pressable}
+        {...pressableProps}
+      >
+        {leading === undefined && (
+          <Artwork
+            id={song.id}
+            url={song.artworkUrl}
+            isUnavailable={!isPlayable}
+          />
+        )}
+        <View style={styles.text}>
+          <AppText
+            variant="rowTitle"
+            color={isPlayable ? playableTitleColor : 'textSecondary'}
+            numberOfLines={lineCount}
+          >
+            {song.title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={lineCount}
+          >
+            {secondLine}
+          </AppText>
+        </View>
+        {accessory}
+      </PressableScale>
+      {trailing === undefined ? (
+        <IconButton
+          icon={Ellipsis}
+          iconSize={20}
+          color="textSecondary"
+          label={commonStrings.songActions(song.title)}
+          onPress={openActions}
+        />
+      ) : (
+        trailing
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: 10,
+  },
+  pressable: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.songRow,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { Text } from 'react-native';
+
+import { typography } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+/**
+ * @param {object} props
+ * @param {keyof typeof typography} [props.variant]
+ * @param {string} [props.color] Key of the theme's colours.
+ */
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+/** A screen's large heading. Pass `variant="displayTitle"` when `title` is catalogue or user text. */
+export function PageTitle({
+  title,
+  subtitle,
+  variant = 'pageTitle',
+  trailing,
+}) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.text}>
+        <AppText role="heading" variant={variant}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="bodySmall" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+  text: { flexShrink: 1 },
+});
