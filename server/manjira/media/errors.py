@@ -1,0 +1,2 @@
+class InvalidMediaError(Exception):
+    """An audio file or image is unreadable or over a limit. Operators read the message."""
