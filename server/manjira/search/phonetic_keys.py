@@ -39,6 +39,7 @@ _PHONETIC_RULES = [
         ("^aum", "om"),
         ("ou", "au"),
         ("(?<=.)ae", "e"),
+        ("ayy", "aiy"),
         ("(?<=[eiy])y+|(?<=.)y(?=[ie])|^y(?=e)", ""),
         ("(?<=.)y(?![aou])", "i"),
         # Vocalic r is read ri in the north and ru in the west and south.
@@ -85,7 +86,9 @@ _HONORIFICS = frozenset(
 _JOINED_HONORIFIC = re.compile(r"^sri(?=\w{3})|(?<=\w{3})ji$")
 
 
-def strip_honorifics(phonetic_key: str) -> str:
-    """Returns `phonetic_key` unchanged if it holds nothing but honorifics."""
+@lru_cache(maxsize=20_000)
+def build_key_variants(phonetic_key: str) -> tuple[str, ...]:
+    """Return `phonetic_key` and then, if it has honorifics and other words, those words alone."""
     words = [word for word in phonetic_key.split() if word not in _HONORIFICS]
-    return " ".join(_JOINED_HONORIFIC.sub("", word) for word in words) or phonetic_key
+    stripped_key = " ".join(_JOINED_HONORIFIC.sub("", word) for word in words)
+    return (phonetic_key,) if stripped_key in {"", phonetic_key} else (phonetic_key, stripped_key)

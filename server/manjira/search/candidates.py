@@ -1,0 +1,126 @@
+"""Selects the few documents that are worth scoring."""
+
+from dataclasses import dataclass
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import TextClause, text
+from sqlalchemy.orm import Session
+
+# Of the documents that match one query, only this many, the shortest titles, compete on popularity.
+MAX_MATCH_COUNT = 1000
+# An n-gram in more documents than this is too common to identify one.
+MAX_NGRAM_MATCH_COUNT = 600
+
+_COLUMNS = """
+    id, title_keys, opening_line_key, context_keys, title, native_title,
+    {is_active} AS is_active, {popularity} AS popularity
+"""
+
+# The outer LIMIT ends the loop over the queries as soon as the earlier ones have found enough.
+_SELECT_MATCHES = """
+    SELECT candidates.*
+    FROM unnest(CAST(:queries AS tsquery[])) AS query, LATERAL (
+        SELECT {columns}
+        FROM (
+            SELECT id, title_length, title_keys, opening_line_key, context_keys
+            FROM {documents} WHERE terms @@ query ORDER BY title_length LIMIT {max_match_count}
+        ) AS documents
+        JOIN {items} AS items USING (id)
+        WHERE {is_listed}
+        ORDER BY is_active DESC, popularity DESC, title_length, id
+        LIMIT :limit
+    ) AS candidates
+    LIMIT 2 * :limit
+"""
+
+# Each shared n-gram adds its inverse document frequency to the document's rank.
+_SELECT_BY_NGRAMS = """
+    SELECT {columns}
+    FROM (
+        SELECT row_id
+        FROM unnest(CAST(:queries AS tsquery[])) AS query, LATERAL (
+            SELECT array_agg(ctid) AS row_ids,
+                ln(CAST({max_ngram_match_count} + 100 AS float) / (count(*) + 1)) AS weight
+            FROM (
+                SELECT ctid FROM {documents} WHERE terms @@ query LIMIT {max_ngram_match_count}
+            ) AS matches
+        ) AS ngrams, LATERAL (SELECT unnest(row_ids) AS row_id) AS postings
+        GROUP BY row_id
+        ORDER BY sum(weight) DESC
+        LIMIT :limit
+    ) AS best
+    JOIN {documents} AS documents ON documents.ctid = row_id
+    JOIN {items} AS items USING (id)
+    WHERE {is_listed}
+"""
+
+
+class Candidate(NamedTuple):
+    id: UUID
+    title_keys: list[str]
+    opening_line_key: str
+    context_keys: list[str]
+    title: str
+    native_title: str | None
+    is_active: bool
+    popularity: int
+
+
+@dataclass(frozen=True)
+class SearchIndex:
+    select_matches: TextClause
+    select_by_ngrams: TextClause
+
+
+def _build_index(
+    item_name: str, *, popularity: str, is_active: str = "true", is_listed: str = "true"
+) -> SearchIndex:
+    """The keyword arguments are SQL expressions over the row `items`."""
+    fragments = {
+        "items": f"{item_name}s",
+        "documents": f"{item_name}_search_documents",
+        "columns": _COLUMNS.format(is_active=is_active, popularity=popularity),
+        "is_listed": is_listed,
+        "max_match_count": MAX_MATCH_COUNT,
+        "max_ngram_match_count": MAX_NGRAM_MATCH_COUNT,
+    }
+    return SearchIndex(
+        text(_SELECT_MATCHES.format_map(fragments)), text(_SELECT_BY_NGRAMS.format_map(fragments))
+    )
+
+
+def _build_listed_index(item_name: str) -> SearchIndex:
+    # A scalar subquery is one index probe for each match; EXISTS may be planned as a scan of songs.
+    has_active_song = f"""(
+        SELECT true FROM songs WHERE {item_name}_id = items.id AND status = 'active' LIMIT 1
+    )"""
+    return _build_index(item_name, popularity="like_count", is_listed=has_active_song)
+
+
+SONGS = _build_index("song", popularity="like_count + rating_count", is_active="status = 'active'")
+ALBUMS = _build_index("album", popularity="like_count")
+MOVIES = _build_index("movie", popularity="like_count")
+LISTED_ALBUMS = _build_listed_index("album")
+LISTED_MOVIES = _build_listed_index("movie")
+
+
+def fetch_matches(
+    db: Session, index: SearchIndex, queries: list[str], limit: int
+) -> list[Candidate]:
+    return _fetch_candidates(db, index.select_matches, queries, limit)
+
+
+def fetch_ngram_matches(
+    db: Session, index: SearchIndex, queries: list[str], limit: int
+) -> list[Candidate]:
+    return _fetch_candidates(db, index.select_by_ngrams, queries, limit)
+
+
+def _fetch_candidates(
+    db: Session, statement: TextClause, queries: list[str], limit: int
+) -> list[Candidate]:
+    if not queries:
+        return []
+    rows = db.connection().execute(statement, {"queries": queries, "limit": limit}).all()
+    return [Candidate._make(row) for row in rows]
