@@ -18,6 +18,8 @@ export const commonStrings = {
   },
   errorTitle: "Couldn't load this",
   errorMessage: 'The connection may be weak. Please try again.',
+  loadMoreFailed: "Couldn't load more.",
+  loadMoreOffline: "More will appear when you're back online.",
   offlineTitle: 'No connection',
   offlineMessage: "This will appear as soon as you're back online.",
   offlineBanner: pendingChangeCount => {

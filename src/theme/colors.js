@@ -6,10 +6,12 @@ export const lightColors = {
   textSecondary: '#62554a',
   accent: '#96461c',
   onAccent: '#fff8f0',
+  checkboxFill: '#96461c',
   accentContainer: '#e8d3c0',
   onAccentContainer: '#8c4018',
   border: 'rgba(42, 34, 28, 0.1)',
   outline: '#8f8275',
+  buttonOutline: 'rgba(42, 34, 28, 0.28)',
   fill: 'rgba(42, 34, 28, 0.08)',
   scrim: '#140e0a',
   error: '#a33524',
@@ -25,10 +27,12 @@ export const darkColors = {
   textSecondary: '#b3a798',
   accent: '#eba273',
   onAccent: '#1a1612',
+  checkboxFill: '#b85c26',
   accentContainer: '#3e2e23',
   onAccentContainer: '#eba273',
   border: 'rgba(240, 232, 220, 0.1)',
   outline: '#7a7064',
+  buttonOutline: 'rgba(240, 232, 220, 0.28)',
   fill: 'rgba(240, 232, 220, 0.08)',
   scrim: '#000000',
   error: '#f08c78',
@@ -55,3 +59,9 @@ export const artworkGradients = [
   ['#12414d', '#4b9a9c'],
   ['#611226', '#bd3446'],
 ];
+
+/** Top and bottom colours of the gradient behind the account forms. */
+export const authGradients = {
+  light: ['#671a16', '#bf4d1c'],
+  dark: ['#2b0c0a', '#6e2a10'],
+};

@@ -50,3 +50,5 @@ export { default as Video } from 'lucide-react-native/icons/video';
 export { default as Volume1 } from 'lucide-react-native/icons/volume-1';
 export { default as Volume2 } from 'lucide-react-native/icons/volume-2';
 export { default as X } from 'lucide-react-native/icons/x';
+export { default as AArrowDown } from 'lucide-react-native/icons/a-arrow-down';
+export { default as AArrowUp } from 'lucide-react-native/icons/a-arrow-up';

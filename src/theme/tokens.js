@@ -20,6 +20,7 @@ export const typography = {
   pageTitle: { ...buildTextStyle(34, 'regular'), letterSpacing: -1 },
   wordmark: { ...buildTextStyle(23, 'semibold'), letterSpacing: -0.6 },
   displayTitle: buildTextStyle(28, 'regular'),
+  detailTitle: buildTextStyle(24, 'medium'),
   headline: buildTextStyle(26, 'semibold'),
   sectionTitle: buildTextStyle(22, 'semibold'),
   cardTitle: buildTextStyle(19, 'semibold'),
@@ -61,6 +62,7 @@ export const sizes = {
   miniPlayer: 62,
   songRow: 62,
   rowArtwork: 48,
+  detailBackdrop: 340,
   icon: 22,
   smallIcon: 18,
 };

@@ -24,6 +24,7 @@ import { useRowLineCount } from './useRowLineCount';
  * @param {import('react').ReactNode} [props.trailing] Replaces the menu button.
  * @param {import('react').ReactNode} [props.accessory] Static content after the text, described by `accessoryLabel`.
  * @param {boolean} [props.isCurrent] Overrides the match by song id, for a list that can hold a song twice.
+ * @param {boolean} [props.isDimmed] Greys out a song that remains playable.
  * @param {{icon: object, label: string, onPress: () => void}[]} [props.extraActions] Added to the song's action sheet.
  */
 export const SongRow = memo(function SongRow({
@@ -35,6 +36,7 @@ export const SongRow = memo(function SongRow({
   accessory,
   accessoryLabel,
   isCurrent,
+  isDimmed = false,
   extraActions,
   style,
   ...pressableProps
@@ -44,7 +46,8 @@ export const SongRow = memo(function SongRow({
   const lineCount = useRowLineCount();
   const isPlayable = isSongPlayable(song);
   const isHighlighted = isCurrent ?? isCurrentSong;
-  const playableTitleColor = isHighlighted ? 'accent' : 'textPrimary';
+  const isGreyedOut = isDimmed || !isPlayable;
+  const activeTitleColor = isHighlighted ? 'accent' : 'textPrimary';
   const secondLine = isPlayable ? subtitle : commonStrings.songUnavailable;
   const openActions = () =>
     overlays.open('songActions', { song, extraActions });
@@ -68,13 +71,13 @@ export const SongRow = memo(function SongRow({
           <Artwork
             id={song.id}
             url={song.artworkUrl}
-            isUnavailable={!isPlayable}
+            isUnavailable={isGreyedOut}
           />
         )}
         <View style={styles.text}>
           <AppText
             variant="rowTitle"
-            color={isPlayable ? playableTitleColor : 'textSecondary'}
+            color={isGreyedOut ? 'textSecondary' : activeTitleColor}
             numberOfLines={lineCount}
           >
             {song.title}

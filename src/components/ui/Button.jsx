@@ -30,7 +30,7 @@ function getVariantProps(variant, colors) {
 /**
  * @param {object} props
  * @param {'primary'|'tonal'|'outlined'|'text'|'destructive'|'onArtwork'} [props.variant]
- * @param {'regular'|'large'} [props.size] `large` is for a form's submit button.
+ * @param {'compact'|'regular'|'large'} [props.size] `large` is for a form's submit button.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  */
 export function Button({
@@ -69,12 +69,12 @@ export function Button({
         onPress={() => !isLoading && onPress()}
         onPressIn={animatePressIn}
         onPressOut={animatePressOut}
-        style={styles.button}
-        contentStyle={[
-          styles[size],
-          variant !== 'text' && styles.paddedContent,
+        style={[
+          styles.button,
+          { borderColor: disabled ? colors.border : colors.buttonOutline },
         ]}
-        labelStyle={styles.label}
+        contentStyle={[styles[size], variant === 'text' && styles.compact]}
+        labelStyle={[styles.label, size === 'compact' && styles.compactLabel]}
       >
         {label}
       </PaperButton>
@@ -85,8 +85,9 @@ export function Button({
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
   button: { borderRadius: radii.round },
-  regular: { minHeight: sizes.touchTarget },
-  large: { minHeight: sizes.input },
-  paddedContent: { paddingHorizontal: 8 },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },
+  regular: { minHeight: sizes.touchTarget, paddingHorizontal: 8 },
+  large: { minHeight: sizes.input, paddingHorizontal: 8 },
   label: { ...typography.button, flexShrink: 1 },
+  compactLabel: { fontSize: 14 },
 });

@@ -4,14 +4,15 @@ import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-/** @param {{title: string, action?: {label: string, onPress: () => void}}} props */
-export function SectionHeader({ title, action }) {
+/** A heading followed by a text button for `action` ({label, onPress}), or by `children`. */
+export function SectionHeader({ title, action, children }) {
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="sectionTitle" style={styles.title}>
         {title}
       </AppText>
-      {action && <Button variant="text" {...action} style={styles.action} />}
+      {action && <Button variant="text" {...action} />}
+      {children}
     </View>
   );
 }
@@ -23,8 +24,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginTop: spacing.md,
     marginBottom: spacing.xs,
-    paddingHorizontal: spacing.gutter,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.barInset,
   },
   title: { flex: 1 },
-  action: { marginRight: -spacing.sm },
 });

@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { catalogueStrings } from '../../strings/catalogue';
+import { Star } from '../../theme/icons';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { SongRow } from './SongRow';
+
+const strings = catalogueStrings.topRated;
+
+/** A SongRow with the song's average rating and rating count. `song` must have at least one rating. */
+export const RatedSongRow = memo(function RatedSongRow({ song, ...rowProps }) {
+  const average = song.averageRating.toFixed(1);
+  return (
+    <SongRow
+      song={song}
+      accessoryLabel={strings.ratingLabel(average, song.ratingCount)}
+      accessory={
+        <View style={styles.rating}>
+          <View style={styles.average}>
+            <Icon icon={Star} size={14} color="accent" isFilled />
+            <AppText variant="button" color="accent">
+              {average}
+            </AppText>
+          </View>
+          <AppText variant="small" color="textSecondary">
+            {strings.ratingCount(song.ratingCount)}
+          </AppText>
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  rating: { alignItems: 'flex-end', gap: 2 },
+  average: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

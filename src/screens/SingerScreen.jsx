@@ -1,0 +1,42 @@
+import { CatalogueEmptyState } from '../components/browse/CatalogueEmptyState';
+import { DetailHeader } from '../components/collection/DetailHeader';
+import { PlayAllButton } from '../components/songs/PlayAllButton';
+import { SongListLayout } from '../components/songs/SongListLayout';
+import { ArtworkBackdrop } from '../components/ui/ArtworkBackdrop';
+import { useSongsQuery } from '../hooks/useCatalogueQueries';
+import { catalogueStrings } from '../strings/catalogue';
+import { MicVocal } from '../theme/icons';
+import { sizes } from '../theme/tokens';
+
+const strings = catalogueStrings.singer;
+
+export function SingerScreen({ route }) {
+  const { name } = route.params;
+  const query = useSongsQuery({ singer: name });
+
+  return (
+    <SongListLayout
+      title={name}
+      backdrop={
+        <ArtworkBackdrop id={name} url={null} height={sizes.detailBackdrop} />
+      }
+      query={query}
+      errorTitle={strings.errorTitle}
+      header={
+        <DetailHeader
+          id={name}
+          artworkUrl={null}
+          kindLabel={strings.kind}
+          title={name}
+        >
+          <PlayAllButton
+            songs={query.data}
+            sourceTitle={name}
+            label={catalogueStrings.play}
+          />
+        </DetailHeader>
+      }
+      empty={<CatalogueEmptyState icon={MicVocal} onRefresh={query.refetch} />}
+    />
+  );
+}
