@@ -1,0 +1,1 @@
+"""Development seed: a generated catalogue with its media, listeners and test logins."""
