@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import TextClause, text
 from sqlalchemy.orm import Session
 
-# Of the documents that match one query, only this many, the shortest titles, compete on popularity.
+# Of the documents that match one query, only the first this many compete on popularity.
 MAX_MATCH_COUNT = 1000
 # An n-gram in more documents than this is too common to identify one.
 MAX_NGRAM_MATCH_COUNT = 600
@@ -24,7 +24,7 @@ _SELECT_MATCHES = """
         SELECT {columns}
         FROM (
             SELECT id, title_length, title_keys, opening_line_key, context_keys
-            FROM {documents} WHERE terms @@ query ORDER BY title_length LIMIT {max_match_count}
+            FROM {documents} WHERE terms @@ query LIMIT {max_match_count}
         ) AS documents
         JOIN {items} AS items USING (id)
         WHERE {is_listed}

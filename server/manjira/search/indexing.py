@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Iterable, Iterator
 from functools import lru_cache
-from typing import Any
+from typing import Any, TypedDict
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, literal, select, true, tuple_
@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from manjira.catalogue.lyrics import get_opening_line
 from manjira.catalogue.models import Album, Deity, Movie, Song
-from manjira.catalogue.queries import AnySelect
+from manjira.catalogue.queries import Any
 from manjira.search.models import (
     AlbumSearchDocument,
     MovieSearchDocument,
@@ -20,6 +20,7 @@ from manjira.search.models import (
 )
 from manjira.search.phonetic_keys import build_phonetic_key
 from manjira.search.terms import build_document_terms
+from manjira.search.vocabulary import add_words
 
 BATCH_SIZE = 1000
 
@@ -45,6 +46,15 @@ _SELECT_SONG_TEXT = (
 
 # Singers, albums and deities repeat from song to song.
 _build_cached_key = lru_cache(maxsize=1000)(build_phonetic_key)
+
+
+class _Document(TypedDict):
+    id: UUID
+    title_length: int
+    title_keys: list[str]
+    opening_line_key: str
+    context_keys: list[str]
+    terms: str
 
 
 def reindex_songs(db: Session, ids: Collection[UUID]) -> None:
@@ -113,7 +123,7 @@ def _fetch_batches(db: Session, statement: AnySelect) -> Iterator[Iterable[Any]]
 
 def _build_document(
     item_id: UUID, titles: list[str | None], opening_line: str, context: list[str | None]
-) -> dict[str, object]:
+) -> _Document:
     title_keys = _build_distinct_keys(titles)
     opening_line_key = build_phonetic_key(opening_line)
     context_keys = _build_distinct_keys(context)
@@ -132,9 +142,7 @@ def _build_distinct_keys(texts: list[str | None]) -> list[str]:
     return list(dict.fromkeys(filter(None, keys)))
 
 
-def _upsert_documents(
-    db: Session, model: type[SearchDocument], documents: list[dict[str, object]]
-) -> None:
+def _upsert_documents(db: Session, model: type[SearchDocument], documents: list[_Document]) -> None:
     statement = insert(model)
     new_values = {column.name: column for column in statement.excluded}
     # Rewriting an unchanged row would insert all of its terms into the index again.
@@ -143,3 +151,16 @@ def _upsert_documents(
         index_elements=[model.id], set_=new_values, where=is_changed
     )
     db.connection().execute(upsert, documents)
+    add_words(
+        db,
+        (
+            word
+            for document in documents
+            for key in (
+                *document["title_keys"],
+                document["opening_line_key"],
+                *document["context_keys"],
+            )
+            for word in key.split()
+        ),
+    )

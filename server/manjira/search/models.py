@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -47,3 +47,13 @@ class MovieSearchDocument(SearchDocument):
     __table_args__ = _build_terms_index()
 
     id: Mapped[UUID] = mapped_column(ForeignKey("movies.id", ondelete="CASCADE"), primary_key=True)
+
+
+class SearchWord(Base):
+    """The phonetic key of a word that has been indexed. Stale and repeated rows are harmless."""
+
+    __tablename__ = "search_words"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    # Not unique: two transactions that add the same words in different orders would deadlock.
+    key: Mapped[str] = mapped_column(Text(collation="C"), index=True)

@@ -8,6 +8,7 @@ A change to these rules needs `python -m manjira reindex-search`.
 """
 
 import re
+from collections.abc import Callable
 from functools import lru_cache
 
 from manjira.search.romanisation import SANSKRIT
@@ -16,40 +17,42 @@ from manjira.search.spelling import split_plain_words
 # Keeps every index term far below PostgreSQL's limit of 2,046 bytes a lexeme.
 MAX_KEY_LENGTH = 200
 
-_PHONETIC_RULES = [
-    (re.compile(pattern), replacement)
-    for pattern, replacement in [
-        # English spellings.
-        ("tion", "shan"),
-        ("ck|c(?=[oulrt])|(?<=i)c$|q", "k"),
-        ("x", "ks"),
-        # Regional readings of jña, and Tamil ḻa.
-        ("^gn|^jn|[dgj]ny|jn(?=a)", "gy"),
-        ("zh", "l"),
-        # Aspiration and the three sibilants are written inconsistently.
-        ("(?<=[bcdgjkpst])h+", ""),
-        ("tc", "c"),
-        ("f", "p"),
-        ("z", "j"),
-        ("(?<=[aeo])w$", "o"),
-        ("[vw]", "b"),
-        # Vowel length and diphthongs.
-        ("ee+", "i"),
-        ("oo+", "u"),
-        ("^aum", "om"),
-        ("ou", "au"),
-        ("(?<=.)ae", "e"),
-        ("ayy", "aiy"),
-        ("(?<=[eiy])y+|(?<=.)y(?=[ie])|^y(?=e)", ""),
-        ("(?<=.)y(?![aou])", "i"),
-        # Vocalic r is read ri in the north and ru in the west and south.
-        ("(?<=[bdgkmpst])ru", "ri"),
-        # Doubled letters. No word starts with a doubled consonant, so "zzz" stays unmatchable.
-        (r"([aeiou])\1+", r"\1"),
-        (r"(?<=.)([a-z])\1+", r"\1"),
-    ]
+# (pattern, replacement) pairs, applied in order to one lower-case word.
+_RULE_SOURCES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
+    # English spellings.
+    ("tion", "shan"),
+    ("ck|c(?=[oulrt])|(?<=i)c$|q(?=[aeiou])|(?<=[aeiou])q", "k"),
+    ("(?<=[aeiou])x", "ks"),
+    # The regional readings of jña, and Tamil ḻa.
+    ("^gn|^jn|[dgj]ny|jn(?=a)", "gy"),
+    ("zh", "l"),
+    # Aspiration, the three sibilants, and b and v are written inconsistently.
+    ("(?<=[bcdgjkpst])h+", ""),
+    ("tc|^cc", "c"),
+    ("f", "p"),
+    ("z", "j"),
+    ("(?<=[aeo])w$", "o"),
+    ("[vw]", "b"),
+    # Vowel length, diphthongs and glides.
+    ("ee+", "i"),
+    ("oo+", "u"),
+    ("a+u|ou", "o"),
+    ("(?<=.)ae", "e"),
+    ("(?<=e)y+|y(?=e)", ""),
+    ("(?<=.)y", "i"),
+    # Vocalic r is read "ri" in the north and "ru" in the west and south.
+    ("(?<=[bdgkmpst])ru", "ri"),
+    # Doubled letters, except a consonant at the start: "zzz" is no spelling of "z".
+    (r"([aeiou])\1+", r"\1"),
+    (r"(?<=.)([a-z])\1+", r"\1"),
+    # A final nasalised vowel is written with or without "n": nahin and nahi, mein and me.
+    ("(?<=e)i?n$", ""),
+    ("([aeiou].*[iou])na?$", r"\1"),
+    # After the first vowel an "a" may be a silent schwa: ganpati and ganapati, ram and rama.
+    ("(?<=[aeiou]).+", lambda match: match[0].replace("a", "")),
+    ("ii+", "i"),
 ]
-_AFTER_FIRST_VOWEL = re.compile("(?<=[aeiou]).+")
+_RULES = [(re.compile(pattern), replacement) for pattern, replacement in _RULE_SOURCES]
 _CONSONANT_CLASSES = {"g": "k", "d": "t", "b": "p", "c": "s", "j": "s"}
 _COARSE_LETTERS = str.maketrans(_CONSONANT_CLASSES | {"e": "i", "y": "i"} | dict.fromkeys("ao "))
 _SKELETON_LETTERS = str.maketrans(_CONSONANT_CLASSES | dict.fromkeys("aeiouy "))
@@ -74,21 +77,23 @@ def build_skeleton(phonetic_key: str) -> str:
 
 @lru_cache(maxsize=20_000)
 def _build_word_key(word: str) -> str:
-    for pattern, replacement in _PHONETIC_RULES:
+    for pattern, replacement in _RULES:
         word = pattern.sub(replacement, word)
-    # After the first syllable an "a" may be a silent schwa: ganpati, ganapati, ram, rama.
-    return _AFTER_FIRST_VOWEL.sub(lambda match: match[0].replace("a", ""), word)
+    return word
 
 
-_HONORIFICS = frozenset(
-    build_phonetic_key("shri shrimad shrimati smt ji pandit pt bhai lord").split()
+# Honorifics, and words that people add to a search.
+_OPTIONAL_WORDS = frozenset(
+    build_phonetic_key(
+        "shri shrimad shrimati smt ji pandit pt bhai lord bhajan bhajans song songs by"
+    ).split()
 )
 _JOINED_HONORIFIC = re.compile(r"^sri(?=\w{3})|(?<=\w{3})ji$")
 
 
 @lru_cache(maxsize=20_000)
 def build_key_variants(phonetic_key: str) -> tuple[str, ...]:
-    """Return `phonetic_key` and then, if it has honorifics and other words, those words alone."""
-    words = [word for word in phonetic_key.split() if word not in _HONORIFICS]
+    """Return `phonetic_key` and then, if some of its words are optional, the others alone."""
+    words = [word for word in phonetic_key.split() if word not in _OPTIONAL_WORDS]
     stripped_key = " ".join(_JOINED_HONORIFIC.sub("", word) for word in words)
     return (phonetic_key,) if stripped_key in {"", phonetic_key} else (phonetic_key, stripped_key)

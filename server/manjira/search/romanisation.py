@@ -85,7 +85,7 @@ def _romanise_word(word: str, language: str | None) -> str:
         syllable.consonant
         + (inherent_vowel if syllable.has_inherent_vowel else syllable.vowel)
         + (_spell_nasal(syllable, following, script) if syllable.is_nasalised else "")
-        + ("h" if syllable.has_visarga else "")
+        + ("h" if syllable.has_visarga and following is None else "")
         for syllable, following in zip(syllables, [*syllables[1:], None], strict=True)
     )
     for pattern, replacement in (

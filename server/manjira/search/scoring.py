@@ -6,13 +6,14 @@ from itertools import accumulate
 from operator import mul
 from typing import NamedTuple
 
+from rapidfuzz.distance import OSA
 from rapidfuzz.fuzz import partial_ratio, ratio
 
 from manjira.search.candidates import Candidate
 from manjira.search.phonetic_keys import build_coarse_key, build_key_variants, build_skeleton
 
 # The best score of each kind of match, as a share of the score of the whole title.
-WITHOUT_HONORIFICS_WEIGHT = 0.98
+REQUIRED_WORDS_WEIGHT = 0.98
 LEADING_WORDS_WEIGHT = 0.96
 ANY_ORDER_WEIGHT = 0.93
 PREFIX_WEIGHT = 0.92
@@ -21,8 +22,10 @@ OPENING_LINE_WEIGHT = 0.94
 CONTEXT_WEIGHT = 0.92
 
 PARTIAL_WORD_SCORE = 95
-COMPOUND_PART_SCORE = 90
-MIN_WORD_SCORE = 65
+COMPOUND_PART_SCORE = 86
+TYPO_SCORE = 88
+MIN_WORD_SCORE = 45
+MIN_TYPO_LENGTH = 5
 MIN_INFIX_LENGTH = 5
 
 
@@ -32,19 +35,25 @@ class _Levels(NamedTuple):
     key: str
     coarse_key: str
     skeleton: str
+    key_weight: float
 
 
 @lru_cache(maxsize=50_000)
 def _build_levels(key: str) -> _Levels:
-    return _Levels(key.replace(" ", ""), build_coarse_key(key), build_skeleton(key))
+    joined_key = key.replace(" ", "")
+    # The coarse levels of a short text equal those of many unrelated texts, so they count less.
+    key_weight = max(0.35, 0.85 - 0.04 * len(joined_key))
+    return _Levels(joined_key, build_coarse_key(key), build_skeleton(key), key_weight)
 
 
 def _compare(query: _Levels, text: _Levels, scorer: Callable[[str, str], float] = ratio) -> float:
-    return (
-        0.4 * scorer(query.key, text.key)
-        + 0.3 * scorer(query.coarse_key, text.coarse_key)
-        + 0.3 * scorer(query.skeleton, text.skeleton)
-    )
+    coarse_similarity = (
+        scorer(query.coarse_key, text.coarse_key) + scorer(query.skeleton, text.skeleton)
+    ) / 2
+    key_similarity = scorer(query.key, text.key)
+    similarity = query.key_weight * key_similarity + (1 - query.key_weight) * coarse_similarity
+    # Squared, so that an exact match in a minor field outranks a loose match in the title.
+    return similarity * similarity / 100
 
 
 def _compare_prefix(prefix: str, text: str) -> float:
@@ -75,8 +84,13 @@ def _score_word(query: _Levels, word: _Levels, *, may_be_incomplete: bool) -> fl
     score = _compare(query, word)
     if may_be_incomplete and word.key.startswith(query.key):
         return max(score, PARTIAL_WORD_SCORE)
-    if len(query.key) >= MIN_INFIX_LENGTH and query.coarse_key in word.coarse_key:
+    if len(query.key) >= MIN_INFIX_LENGTH and query.key.replace("a", "", 1) in word.key:
         return max(score, COMPOUND_PART_SCORE)
+    if (
+        max(len(query.key), len(word.key)) >= MIN_TYPO_LENGTH
+        and OSA.distance(query.key, word.key) == 1
+    ):
+        return max(score, TYPO_SCORE)
     return score if score >= MIN_WORD_SCORE else 0
 
 
@@ -101,8 +115,8 @@ class QueryScorer:
         ]
         field_scores = [self._score_field(key, weight) for key, weight in fields if key]
         phrase_score, *word_scores = map(max, zip(*field_scores, strict=True))
-        mean_word_score = sum(map(mul, word_scores, self._word_shares))
-        return max(phrase_score, ANY_ORDER_WEIGHT * mean_word_score)
+        mean_word_score: float = sum(map(mul, word_scores, self._word_shares))
+        return max(ANY_ORDER_WEIGHT * mean_word_score, phrase_score)
 
     def _score_field(self, key: str, weight: float) -> list[float]:
         """Return the phrase score, then the best score of each query word."""
@@ -111,7 +125,7 @@ class QueryScorer:
             phrase_score = _score_phrase(self._phrase, key)
             if len(variants) > 1 or self._phrase != self._stripped_phrase:
                 stripped_score = _score_phrase(self._stripped_phrase, variants[-1])
-                phrase_score = max(phrase_score, WITHOUT_HONORIFICS_WEIGHT * stripped_score)
+                phrase_score = max(phrase_score, REQUIRED_WORDS_WEIGHT * stripped_score)
             words = {key, *" ".join(variants).split()}
             word_scores = map(max, zip(*map(self._score_words, words), strict=True))
             self._field_scores[key, weight] = [

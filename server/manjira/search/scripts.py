@@ -53,6 +53,7 @@ _NASAL_SIGNS = {0x00, 0x01, 0x02}
 _VISARGA = 0x03
 _NUKTA = 0x3C
 _VIRAMA = 0x4D
+_BENGALI_AE = "অ্যা"
 _GURMUKHI_ADDAK = "\u0a71"
 _TELUGU_HALF_NASAL = "\u0c01"
 
@@ -94,7 +95,7 @@ def split_syllables(word: str) -> list[Syllable]:
     """Splits an NFC match of `BRAHMIC_WORD`. Signs without a sound are dropped."""
     syllables: list[Syllable] = []
     is_geminated = False
-    for character in word.translate(_SCRIPT_SPECIFIC_LETTERS):
+    for character in word.replace(_BENGALI_AE, "আ").translate(_SCRIPT_SPECIFIC_LETTERS):
         offset = ord(character) % BLOCK_SIZE
         if offset in _CONSONANTS:
             if is_geminated:

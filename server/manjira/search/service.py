@@ -1,3 +1,4 @@
+from collections.abc import Callable, Iterator
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -5,19 +6,23 @@ from sqlalchemy.orm import Session
 from manjira.catalogue.queries import fetch_albums, fetch_movies, fetch_songs
 from manjira.search import candidates, terms
 from manjira.search.candidates import Candidate, SearchIndex
-from manjira.search.phonetic_keys import build_phonetic_key
+from manjira.search.phonetic_keys import build_key_variants, build_phonetic_key
+from manjira.search.ranking import Ranking
 from manjira.search.schemas import SearchResults
 from manjira.search.scoring import QueryScorer
+from manjira.search.vocabulary import fetch_corrections
 
 MIN_QUERY_LENGTH = 2
 MAX_QUERY_LENGTH = 200
 RESULT_LIMIT = 30
 
 # A match this good makes the slower, typo-tolerant lookups unnecessary.
-CONFIDENT_SCORE = 85
-MIN_SCORE = 68
+CONFIDENT_SCORE = 84
 # A result is left out when the best result of any kind scores this much higher.
-MAX_SCORE_GAP = 22
+MAX_SCORE_GAP = 20
+MAX_CORRECTED_WORD_COUNT = 3
+
+_FetchCandidates = Callable[[Session, SearchIndex, list[str], int], list[Candidate]]
 
 
 def search_catalogue(db: Session, query: str) -> SearchResults:
@@ -45,42 +50,6 @@ def search_movie_ids(db: Session, query: str, limit: int) -> list[UUID]:
     return _search_indexes(db, [candidates.MOVIES], query, limit)[0]
 
 
-class _Ranking:
-    """The scored candidates of one index."""
-
-    def __init__(self, index: SearchIndex, scorer: QueryScorer) -> None:
-        self.index = index
-        self._scorer = scorer
-        self._entries: dict[UUID, tuple[float, Candidate]] = {}
-
-    def add_candidates(self, new_candidates: list[Candidate]) -> None:
-        for candidate in new_candidates:
-            if candidate.id not in self._entries:
-                self._entries[candidate.id] = (self._scorer.score_candidate(candidate), candidate)
-
-    def get_best_score(self) -> float:
-        return max((score for score, _ in self._entries.values()), default=0)
-
-    def list_ids(self, query: str, min_score: float) -> list[UUID]:
-        """Return the ids, best first."""
-        folded_query = query.casefold()
-
-        def build_rank(entry: tuple[float, Candidate]) -> tuple[float, bool, bool, int, int, UUID]:
-            score, candidate = entry
-            titles = (candidate.title.casefold(), (candidate.native_title or "").casefold())
-            return (
-                round(score),
-                candidate.is_active,
-                folded_query in titles,
-                candidate.popularity,
-                -min(map(len, candidate.title_keys), default=0),
-                candidate.id,
-            )
-
-        entries = [entry for entry in self._entries.values() if entry[0] >= min_score]
-        return [candidate.id for _, candidate in sorted(entries, key=build_rank, reverse=True)]
-
-
 def _search_indexes(
     db: Session, indexes: list[SearchIndex], query: str, limit: int
 ) -> list[list[UUID]]:
@@ -88,19 +57,33 @@ def _search_indexes(
     if not key:
         return [[] for _ in indexes]
     scorer = QueryScorer(key)
-    rankings = [_Ranking(index, scorer) for index in indexes]
+    rankings = [Ranking(scorer) for _ in indexes]
 
-    for build_queries, fetch_candidates in (
-        (terms.build_strict_queries, candidates.fetch_matches),
-        (terms.build_ngram_queries, candidates.fetch_ngram_matches),
-        (terms.build_typo_queries, candidates.fetch_matches),
-    ):
-        queries = build_queries(key)
-        for ranking in rankings:
-            ranking.add_candidates(fetch_candidates(db, ranking.index, queries, limit))
+    best_score = 0.0
+    for fetch_candidates, queries in _generate_lookups(db, key):
+        for index, ranking in zip(indexes, rankings, strict=True):
+            ranking.add_candidates(fetch_candidates(db, index, queries, limit))
         best_score = max(ranking.get_best_score() for ranking in rankings)
         if best_score >= CONFIDENT_SCORE:
             break
 
-    min_score = max(MIN_SCORE, best_score - MAX_SCORE_GAP)
+    min_score = max(_get_min_score(key), best_score - MAX_SCORE_GAP)
     return [ranking.list_ids(query, min_score)[:limit] for ranking in rankings]
+
+
+def _generate_lookups(db: Session, key: str) -> Iterator[tuple[_FetchCandidates, list[str]]]:
+    """Yield each way to find candidates with its tsqueries, from the strictest to the loosest."""
+    yield candidates.fetch_matches, terms.build_strict_queries(key)
+    words = build_key_variants(key)[-1].split()
+    if len(words) <= MAX_CORRECTED_WORD_COUNT:
+        corrections = fetch_corrections(db, words)
+        yield candidates.fetch_matches, terms.build_correction_queries(corrections)
+    yield candidates.fetch_ngram_matches, terms.build_ngram_queries(key)
+
+
+def _get_min_score(key: str) -> int:
+    """The shorter a key is, the more titles it resembles by chance."""
+    key_length = len(key.replace(" ", ""))
+    if key_length < 8:
+        return 74
+    return 60 if key_length < 12 else 53

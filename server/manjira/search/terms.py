@@ -11,10 +11,7 @@ from manjira.search.phonetic_keys import build_key_variants, build_skeleton
 
 NGRAM_LENGTH = 4
 MAX_QUERY_NGRAM_COUNT = 12
-MAX_TYPO_WORD_COUNT = 2
-TYPO_WORD_LENGTHS = range(4, 11)
 _MIN_SKELETON_LENGTH = 2
-_KEY_ALPHABET = "abcdeghijklmnoprstuy"
 
 
 class Namespace(StrEnum):
@@ -60,13 +57,12 @@ def build_strict_queries(key: str) -> list[str]:
     return list(filter(None, queries))
 
 
-def build_typo_queries(key: str) -> list[str]:
-    """Return a query that allows one edit in each word of a key too short for n-grams."""
-    words = build_key_variants(key)[-1].split()
-    if len(words) > MAX_TYPO_WORD_COUNT:
-        return []
-    spellings = (_list_edits(word) if len(word) in TYPO_WORD_LENGTHS else {word} for word in words)
-    return [_join_all(_join_any(_quote(Namespace.ANY_WORD, each)) for each in spellings)]
+def build_correction_queries(corrections: list[set[str]]) -> list[str]:
+    """Return queries that require one spelling from each set, in the title and then anywhere."""
+    return [
+        _join_all(_join_any(_quote(namespace, sorted(words))) for words in corrections)
+        for namespace in (Namespace.TITLE_WORD, Namespace.ANY_WORD)
+    ]
 
 
 def build_ngram_queries(key: str) -> list[str]:
@@ -104,16 +100,6 @@ def _build_skeleton_ngrams(key: str) -> list[str]:
 
 def _list_ngrams(text: str) -> list[str]:
     return [text[start : start + NGRAM_LENGTH] for start in range(len(text) - NGRAM_LENGTH + 1)]
-
-
-def _list_edits(word: str) -> set[str]:
-    """Return `word` after any one deletion, transposition, substitution or insertion."""
-    edits = {word}
-    for index in range(len(word) + 1):
-        head, tail = word[:index], word[index:]
-        edits.update([head + tail[1:], head + tail[1:2] + tail[:1] + tail[2:]])
-        edits.update(head + letter + rest for letter in _KEY_ALPHABET for rest in (tail, tail[1:]))
-    return edits
 
 
 def _expand_keys(keys: list[str]) -> list[str]:
