@@ -1,0 +1,33 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { runCleanups } from './cleanup';
+
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList renders no rows until it has measured a viewport, and its own jestSetup is broken in 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 62 }),
+  };
+});
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+afterEach(runCleanups);

@@ -1,0 +1,5 @@
+import { accountsResource } from './accounts';
+import { libraryResource } from './library';
+import { streamsResource } from './streams';
+
+export const resources = [libraryResource, streamsResource, accountsResource];

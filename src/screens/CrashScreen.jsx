@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { accountStrings } from '../strings/accounts';
+import { CircleAlert, RotateCw } from '../theme/icons';
+
+const strings = accountStrings.crash;
+
+export function CrashScreen({ onRestart }) {
+  return (
+    <Screen style={styles.screen}>
+      <EmptyState
+        icon={CircleAlert}
+        title={strings.title}
+        message={strings.message}
+        action={{ label: strings.restart, icon: RotateCw, onPress: onRestart }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { justifyContent: 'center' },
+});
