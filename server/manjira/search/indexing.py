@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from manjira.catalogue.lyrics import get_opening_line
 from manjira.catalogue.models import Album, Deity, Movie, Song
-from manjira.catalogue.queries import Any
+from manjira.catalogue.queries import AnySelect
 from manjira.search.models import (
     AlbumSearchDocument,
     MovieSearchDocument,
