@@ -15,6 +15,8 @@ from manjira.media.errors import InvalidMediaError
 _INPUT_RESTRICTIONS = ["-protocol_whitelist", "file", "-format_whitelist", "mp3,mov,flac,ogg,wav"]
 _LOG_TAIL_BYTES = 4096
 _ERROR_LINE = re.compile(r"\[(?:error|fatal)\] (.+)")
+# ffmpeg 5 exits with status 0 when only an output's final write fails, as on a full disk.
+_FINAL_WRITE_ERROR = re.compile(r"\[error\] Error (?:writing trailer|closing file)")
 
 
 @dataclass(frozen=True)
@@ -63,7 +65,7 @@ def run_ffmpeg(
         log_file.seek(max(0, log_file.tell() - _LOG_TAIL_BYTES))
         log_tail = log_file.read().decode(errors="replace")
 
-    if process.returncode == 0:
+    if process.returncode == 0 and not _FINAL_WRITE_ERROR.search(log_tail):
         return FfmpegResult(output_values, log_tail, processed_sec)
     if time.monotonic() >= deadline:
         raise InvalidMediaError(f"ffmpeg exceeded its timeout of {timeout_sec:.0f} seconds")

@@ -1,0 +1,37 @@
+"""Reads titles, disc numbers and track numbers from file, directory and album names."""
+
+import re
+
+_DISC_SUFFIX = re.compile(
+    r"(?P<name>.*?)(?:^|[\s,_(\[-]+)(?:cd|disc|disk)[\s._-]*(?P<disc>\d{1,2})"
+    r"(?:\s*of\s*\d+)?[)\]]?",
+    re.IGNORECASE,
+)
+_DISC_PREFIX = re.compile(r"(?:cd|disc|disk)[\s._-]*(?P<disc>\d{1,2})\b.*", re.IGNORECASE)
+_TRACK_PREFIX = re.compile(
+    r"(?:(?P<disc>\d)-(?=\d\d))?(?P<track>\d{1,3})(?P<separator>[\s._)-]+)(?P<title>\S.*)"
+)
+
+
+def split_disc_number(name: str) -> tuple[str, str | None]:
+    """Split `Aartis (Disc 2)` into `("Aartis", "2")` and `CD 2` into `("", "2")`."""
+    if match := _DISC_SUFFIX.fullmatch(name):
+        return match["name"], match["disc"]
+    if match := _DISC_PREFIX.fullmatch(name):
+        return "", match["disc"]
+    return name, None
+
+
+def parse_file_stem(stem: str, *, has_numbered_siblings: bool = False) -> dict[str, str]:
+    """Return the title, and any disc and track number, in a name such as `03 - Shiv Aarti`.
+
+    A number followed only by a space may belong to the title (`108 Names of Shiva`), so it is a
+    track number only with a leading zero or when `has_numbered_siblings` is true.
+    """
+    match = _TRACK_PREFIX.fullmatch(stem)
+    if match is None or not (
+        has_numbered_siblings or match["track"].startswith("0") or match["separator"].strip(" _")
+    ):
+        return {"title": stem.replace("_", " ")}
+    values = {"title": match["title"].replace("_", " "), "track": match["track"]}
+    return values | ({"disc": match["disc"]} if match["disc"] else {})

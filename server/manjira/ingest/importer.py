@@ -1,0 +1,120 @@
+"""Imports a directory's or manifest's items: media on every core, rows in batches."""
+
+import os
+import time
+from collections import Counter, deque
+from collections.abc import Callable, Generator, Sequence
+from concurrent.futures import Future, ThreadPoolExecutor
+from contextlib import closing
+from dataclasses import dataclass, field
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from manjira.database import open_reader, open_transaction
+from manjira.ingest.catalogue_values import build_any_filter
+from manjira.ingest.errors import InvalidItemError
+from manjira.ingest.media_loader import FileState, MediaLoader
+from manjira.ingest.models import ImportOutcome, SourceFile
+from manjira.ingest.preparation import PreparedSong, prepare_song
+from manjira.ingest.sources import ImportSource, ItemMessage, SourceItem
+from manjira.ingest.writer import SongWriter
+
+BATCH_SIZE = 1000
+# While audio is being encoded, finished songs are committed this often.
+COMMIT_INTERVAL_SEC = 2
+
+
+@dataclass
+class ImportReport:
+    outcome_counts: Counter[ImportOutcome] = field(default_factory=Counter)
+    failures: list[ItemMessage] = field(default_factory=list)
+    warnings: list[ItemMessage] = field(default_factory=list)
+
+
+def import_source(
+    source: ImportSource,
+    *,
+    default_language: str | None = None,
+    is_dry_run: bool = False,
+    on_progress: Callable[[ImportReport], None] = lambda report: None,
+) -> ImportReport:
+    """Import every item that is valid. `on_progress` is called whenever the report grows."""
+    report = ImportReport(failures=list(source.failures), warnings=list(source.warnings))
+    known_files = _fetch_known_files(source.items)
+    media_loader = MediaLoader(known_files, is_dry_run=is_dry_run)
+    writer = SongWriter()
+    batch: list[PreparedSong] = []
+    warning_texts: set[str] = set()
+
+    def write_batch() -> None:
+        with open_transaction() as db:
+            results = writer.write_songs(db, batch)
+            _record_files(db, batch, known_files)
+            if is_dry_run:
+                db.rollback()
+        batch.clear()
+        for result in results:
+            report.outcome_counts[result.outcome] += 1
+            for text in result.warnings:
+                # One unknown deity or damaged cover would otherwise repeat for each of its songs.
+                if text not in warning_texts or result.outcome is ImportOutcome.DUPLICATE:
+                    warning_texts.add(text)
+                    report.warnings.append(ItemMessage(result.label, text))
+        on_progress(report)
+
+    commit_deadline = time.monotonic() + COMMIT_INTERVAL_SEC
+    with closing(_submit_items(source.items, media_loader, default_language)) as submissions:
+        for item, future in submissions:
+            try:
+                batch.append(future.result())
+            except InvalidItemError as error:
+                report.failures.append(ItemMessage(item.label, str(error)))
+                on_progress(report)
+            if len(batch) >= BATCH_SIZE or (batch and time.monotonic() >= commit_deadline):
+                write_batch()
+                commit_deadline = time.monotonic() + COMMIT_INTERVAL_SEC
+    if batch:
+        write_batch()
+    return report
+
+
+def _submit_items(
+    items: Sequence[SourceItem], media_loader: MediaLoader, default_language: str | None
+) -> Generator[tuple[SourceItem, Future[PreparedSong]], None, None]:
+    """Yield futures in source order, with a bounded number of items running ahead."""
+    executor = ThreadPoolExecutor(max_workers=os.cpu_count())
+    pending: deque[tuple[SourceItem, Future[PreparedSong]]] = deque()
+    try:
+        for item in items:
+            future = executor.submit(prepare_song, item, media_loader, default_language)
+            pending.append((item, future))
+            if len(pending) > BATCH_SIZE:
+                yield pending.popleft()
+        yield from pending
+    finally:
+        executor.shutdown(cancel_futures=True)
+
+
+def _fetch_known_files(items: Sequence[SourceItem]) -> dict[str, FileState]:
+    columns = [getattr(SourceFile, name) for name in FileState._fields]
+    is_requested = build_any_filter(SourceFile.path, (str(item.audio_path) for item in items))
+    with open_reader() as db:
+        rows = db.execute(select(SourceFile.path, *columns).where(is_requested))
+        return {path: FileState(*values) for path, *values in rows}
+
+
+def _record_files(
+    db: Session, songs: Sequence[PreparedSong], known_files: dict[str, FileState]
+) -> None:
+    states_by_path = {str(song.item.audio_path): song.file_state for song in songs}
+    rows = [
+        {"path": path, **state._asdict()}
+        for path, state in states_by_path.items()
+        if known_files.get(path) != state
+    ]
+    if rows:
+        statement = insert(SourceFile)
+        new_values = {name: statement.excluded[name] for name in FileState._fields}
+        db.execute(statement.on_conflict_do_update(index_elements=["path"], set_=new_values), rows)

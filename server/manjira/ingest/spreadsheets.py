@@ -1,0 +1,100 @@
+"""Reads the cells of a CSV or XLSX file as text."""
+
+import csv
+import io
+import re
+import warnings
+import zipfile
+from collections.abc import Callable, Iterator, Sequence
+from contextlib import closing
+from datetime import date
+from itertools import islice
+from pathlib import Path
+
+import openpyxl
+
+from manjira.ingest.decoding import decode_text
+from manjira.ingest.errors import InvalidSourceError
+
+MAX_MANIFEST_BYTES = 500_000_000
+MAX_HEADER_ROW_NUMBER = 100
+_DELIMITERS = ",;\t|"
+_UNSUPPORTED_EXTENSIONS = frozenset({".xls", ".xlsb", ".ods", ".numbers"})
+
+HeaderPredicate = Callable[[Sequence[str]], bool]
+
+
+def iterate_rows(path: Path, is_header: HeaderPredicate) -> Iterator[list[str]]:
+    """Yield every row, empty ones too, of the first sheet that has a header; else nothing."""
+    _check_size(path.stat().st_size)
+    if path.suffix.lower() in _UNSUPPORTED_EXTENSIONS:
+        raise InvalidSourceError(f"{path.suffix} is not supported; save it as .xlsx or CSV UTF-8")
+    if path.suffix.lower() in (".xlsx", ".xlsm"):
+        return _iterate_workbook_rows(path, is_header)
+    return _iterate_delimited_rows(path, is_header)
+
+
+def _check_size(size_bytes: int) -> None:
+    if size_bytes > MAX_MANIFEST_BYTES:
+        raise InvalidSourceError(
+            f"the manifest holds {size_bytes // 1_000_000:,} MB; "
+            f"the limit is {MAX_MANIFEST_BYTES // 1_000_000} MB"
+        )
+
+
+def _iterate_delimited_rows(path: Path, is_header: HeaderPredicate) -> Iterator[list[str]]:
+    text = decode_text(path.read_bytes())
+    if text is None:
+        raise InvalidSourceError("the manifest is not text; save it as .xlsx or CSV UTF-8")
+    lines = io.StringIO(text, newline="")
+    for line in islice(lines, MAX_HEADER_ROW_NUMBER):
+        if is_header(re.split(f"[{_DELIMITERS}]", line)):
+            # Only the header is sniffed: title rows and lyrics have arbitrary punctuation.
+            delimiter = csv.Sniffer().sniff(line, _DELIMITERS).delimiter
+            break
+    else:
+        return
+    lines.seek(0)
+    # strict=True stops an unclosed quote from silently absorbing the rows after it.
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    row_count = 0
+    try:
+        for row in reader:
+            row_count += 1
+            yield row
+    except csv.Error as error:
+        raise InvalidSourceError(
+            f"row {row_count + 1} is not valid CSV ({error}); check its quotation marks"
+        ) from error
+
+
+def _iterate_workbook_rows(path: Path, is_header: HeaderPredicate) -> Iterator[list[str]]:
+    try:
+        with zipfile.ZipFile(path) as archive:
+            _check_size(sum(member.file_size for member in archive.infolist()))
+        # openpyxl warns about styles and extensions, which do not affect cell values.
+        with (
+            warnings.catch_warnings(action="ignore"),
+            closing(openpyxl.load_workbook(path, read_only=True, data_only=True)) as workbook,
+        ):
+            for sheet in workbook.worksheets:
+                # Some exporters declare a range smaller than their data.
+                sheet.reset_dimensions()
+                rows = ([_format_cell(value) for value in row] for row in sheet.values)
+                leading_rows = list(islice(rows, MAX_HEADER_ROW_NUMBER))
+                if sheet.sheet_state == "visible" and any(map(is_header, leading_rows)):
+                    yield from leading_rows
+                    yield from rows
+                    return
+    except (zipfile.BadZipFile, KeyError, SyntaxError, ValueError) as error:
+        raise InvalidSourceError(f"the manifest is not a readable XLSX file ({error})") from error
+
+
+def _format_cell(value: object) -> str:
+    if value is None:
+        return ""
+    if isinstance(value, float) and value.is_integer():
+        return str(int(value))
+    if isinstance(value, date):
+        return f"{value:%Y-%m-%d}"
+    return str(value)

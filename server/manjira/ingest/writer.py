@@ -1,0 +1,156 @@
+"""Writes prepared songs to the catalogue in batches. Every kind of import ends here."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from manjira.catalogue.audio_versions import replace_song_audio
+from manjira.catalogue.models import Deity
+from manjira.ingest.catalogue_values import apply_values
+from manjira.ingest.fields import fold_name
+from manjira.ingest.grouping import ALBUMS, MOVIES, CollectionResolver
+from manjira.ingest.identity import MatchedSong, SongMatcher, get_source_path
+from manjira.ingest.models import ImportOutcome
+from manjira.ingest.preparation import PreparedSong
+from manjira.search.indexing import reindex_songs
+
+AUDIO_COLUMN_NAME = "audio_hash"
+
+_WRITE_LOCK_NAME = "manjira.ingest.writer"
+_SONG_COLUMNS_BY_FIELD = {
+    "title": "title",
+    "native_title": "native_title",
+    "singer": "singer",
+    "language": "language",
+    "disc": "disc_number",
+    "track": "track_number",
+    "lyrics": "lyrics",
+}
+
+
+@dataclass(frozen=True, slots=True)
+class WriteResult:
+    label: str
+    outcome: ImportOutcome
+    song_id: UUID | None
+    warnings: list[str]
+
+
+class SongWriter:
+    """Spans one import. Each batch may use its own transaction."""
+
+    def __init__(self, *, overwrites_collections: bool = True) -> None:
+        self._matcher = SongMatcher()
+        self._resolvers = [
+            CollectionResolver(kind, overwrites_values=overwrites_collections)
+            for kind in (ALBUMS, MOVIES)
+        ]
+
+    def write_songs(self, db: Session, songs: Sequence[PreparedSong]) -> list[WriteResult]:
+        # Concurrent imports take turns, so each sees the songs and albums that the others added.
+        db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(_WRITE_LOCK_NAME, 0))))
+        results = []
+        distinct_songs = []
+        for song in songs:
+            if first_label := self._matcher.find_earlier_copy(song):
+                warning = f"skipped: same album, title and audio as {first_label}"
+                results.append(
+                    WriteResult(song.item.label, ImportOutcome.DUPLICATE, None, [warning])
+                )
+            else:
+                distinct_songs.append(song)
+        return results + self._write_matches(db, self._matcher.match_songs(db, distinct_songs))
+
+    def _write_matches(self, db: Session, matches: list[MatchedSong]) -> list[WriteResult]:
+        deity_ids_by_name = _fetch_deity_ids_by_name(db)
+        collection_ids = {
+            resolver.kind.column_name: resolver.resolve_collections(db, matches)
+            for resolver in self._resolvers
+        }
+        affected_ids: dict[str, set[UUID | None]] = {name: set() for name in collection_ids}
+        changed_song_ids = []
+        results = []
+        for match in matches:
+            song = match.song
+            warnings = list(match.prepared.warnings)
+            values = _build_song_values(match.prepared, deity_ids_by_name, warnings)
+            for column_name, ids_by_song_id in collection_ids.items():
+                if song.id in ids_by_song_id:
+                    values[column_name] = ids_by_song_id[song.id]
+                affected_ids[column_name] |= {
+                    getattr(song, column_name),
+                    ids_by_song_id.get(song.id),
+                }
+            outcome = _write_song(db, match, values)
+            if outcome is not ImportOutcome.UNCHANGED:
+                changed_song_ids.append(song.id)
+            results.append(WriteResult(match.prepared.item.label, outcome, song.id, warnings))
+
+        db.add_all(match.song for match in matches)
+        db.flush()
+        db.add_all(match.record for match in matches)
+        db.flush()
+        if changed_song_ids:
+            reindex_songs(db, changed_song_ids)
+            for resolver in self._resolvers:
+                resolver.refresh_collections(db, affected_ids[resolver.kind.column_name])
+        return results
+
+
+def _write_song(db: Session, match: MatchedSong, values: dict[str, object]) -> ImportOutcome:
+    song, record, prepared = match.song, match.record, match.prepared
+    audio = prepared.file_state
+    has_new_audio = song.audio_hash != audio.audio_hash and (
+        AUDIO_COLUMN_NAME not in song.edited_fields
+    )
+    if match.is_new:
+        song.audio_hash, song.duration_sec = audio.audio_hash, audio.duration_sec
+    elif has_new_audio:
+        replace_song_audio(db, song.id, audio.audio_hash, audio.duration_sec)
+    has_new_values = apply_values(song, values)
+
+    record.name_key, record.audio_hash = prepared.name_key, audio.audio_hash
+    record.external_id = prepared.item.external_id or record.external_id
+    record.source_path = get_source_path(prepared) or record.source_path
+    if match.is_new:
+        return ImportOutcome.ADDED
+    return ImportOutcome.UPDATED if has_new_audio or has_new_values else ImportOutcome.UNCHANGED
+
+
+def _build_song_values(
+    song: PreparedSong, deity_ids_by_name: dict[str, UUID], warnings: list[str]
+) -> dict[str, object]:
+    values = {
+        column_name: song.values[field_name]
+        for field_name, column_name in _SONG_COLUMNS_BY_FIELD.items()
+        if field_name in song.values
+    }
+    if song.artwork_hash:
+        values["artwork_hash"] = song.artwork_hash
+    deity_name = song.values.get("deity")
+    if deity_id := song.item.reference_ids.get("deity") or deity_ids_by_name.get(
+        fold_name(deity_name or "")
+    ):
+        values["deity_id"] = deity_id
+    elif deity_name:
+        warnings.append(
+            f'deity "{deity_name}" is not in the deity list and is ignored; '
+            "add it in the console and import again"
+        )
+    elif "deity" in song.values:
+        values["deity_id"] = None
+    return values
+
+
+def _fetch_deity_ids_by_name(db: Session) -> dict[str, UUID]:
+    deities = db.scalars(select(Deity).order_by(Deity.name)).all()
+    ids_by_alternative_name = {
+        fold_name(name): deity.id
+        for deity in deities
+        for name in (deity.native_name, *deity.alternative_names)
+        if name
+    }
+    return ids_by_alternative_name | {fold_name(deity.name): deity.id for deity in deities}
