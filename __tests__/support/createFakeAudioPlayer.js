@@ -50,6 +50,7 @@ export function createFakeAudioPlayer() {
     async setUp() {},
     async load(track, options) {
       state.loadedTracks.push(track);
+      state.volume = options.volume;
       activateTrack(track, options);
     },
     async setNextTrack(track) {

@@ -151,7 +151,7 @@ export function createBrowserAudioPlayer() {
       forwardMediaSessionActions(emit);
     },
     async load(track, options) {
-      playWhenReady = options.playWhenReady;
+      ({ playWhenReady, volume } = options);
       activateTrack(track, options.startSec);
       // The element issues its request from a later task.
       await new Promise(resolve => setTimeout(resolve, 10));

@@ -33,6 +33,8 @@ export function createTrackPlayerAdapter() {
   const tracksById = new Map();
   // Follows the player's events, so a late event keeps the id of the track that sent it.
   let activeTrack = null;
+  // Follows the commands too, which run ahead of the events.
+  let loadedUrl = null;
   let nativeNextTrack = null;
   // iOS would download a queued copy of the active track again, so it rewinds instead.
   let repeatTrack = null;
@@ -60,17 +62,23 @@ export function createTrackPlayerAdapter() {
 
   function activateTrack(track) {
     activeTrack = track;
-    repeatTrack = null;
-    tracksById.delete(track?.id);
+    loadedUrl = track.url;
+    tracksById.delete(track.id);
     emitTrackEvent(TrackEvent.activated);
   }
 
   function handleStateChange({ state }) {
-    if (state === State.Ended && repeatTrack) {
+    if (
+      state === State.Ended &&
+      repeatTrack &&
+      repeatTrack.url === activeTrack?.url
+    ) {
+      const track = repeatTrack;
+      repeatTrack = null;
       Promise.all([TrackPlayer.seekTo(0), playControl.play()]).catch(() =>
         emitTrackEvent(TrackEvent.failed),
       );
-      activateTrack(repeatTrack);
+      activateTrack(track);
       return;
     }
     if (state === State.Error && activeTrack) {
@@ -128,10 +136,13 @@ export function createTrackPlayerAdapter() {
 
   async function load(track, options) {
     forgetTracks();
+    loadedUrl = track.url;
     await playControl.prepareLoad(options);
     await TrackPlayer.load(registerTrack(track));
     // Also at 0: iOS applies a failed track's pending seek to the next one loaded.
     await TrackPlayer.seekTo(options.startSec);
+    // After a failure, iOS creates a new AVPlayer at full volume.
+    await TrackPlayer.setVolume(options.volume);
     await replaceUpcomingTrack(null);
     if (options.playWhenReady) {
       await playControl.play();
@@ -139,7 +150,7 @@ export function createTrackPlayerAdapter() {
   }
 
   async function setNextTrack(track) {
-    repeatTrack = IS_IOS && track?.url === activeTrack?.url ? track : null;
+    repeatTrack = IS_IOS && track?.url === loadedUrl ? track : null;
     const nativeTrack = track && !repeatTrack ? registerTrack(track) : null;
     // Replacing a track with itself would discard what ExoPlayer has buffered.
     const isQueued =

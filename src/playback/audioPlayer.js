@@ -17,7 +17,7 @@
  *
  * @typedef {object} AudioPlayer
  * @property {() => Promise<void>} setUp Idempotent. Starts the player ahead of the first `load`.
- * @property {(track: Track, options: {startSec: number, playWhenReady: boolean}) => Promise<void>} load
+ * @property {(track: Track, options: {startSec: number, playWhenReady: boolean, volume: number}) => Promise<void>} load
  *   Replaces the active track and drops the next. Resolves once the request is issued.
  * @property {(track: Track | null) => Promise<void>} setNextTrack
  *   A track with the active track's `url` plays without another download.

@@ -13,7 +13,7 @@ import {
   INITIAL_PROGRESS,
   INITIAL_STATE,
 } from './stores';
-import { createInterruptions, createSystemEventHandler } from './systemEvents';
+import { createSystemEventHandler } from './systemEvents';
 import { createTrackBuilder } from './trackBuilder';
 import { createTrackEventHandler } from './trackEvents';
 import { createTransport } from './transport';
@@ -36,15 +36,13 @@ function createModules(dependencies) {
   modules.transport = createTransport(modules);
   modules.navigation = createNavigation(modules);
   modules.sleepTimer = createSleepTimer(modules);
-  modules.interruptions = createInterruptions(modules);
   modules.recovery = createRecovery(modules);
   modules.persistence = createPersistence(modules);
   return modules;
 }
 
 function createCommands(modules) {
-  const { store, transport, navigation, sleepTimer } = modules;
-  const { interruptions, persistence } = modules;
+  const { store, transport, navigation, sleepTimer, persistence } = modules;
   const queueCommands = createQueueCommands(modules);
 
   /** A timer that expired during a pause must not stop what the listener starts now. */
@@ -56,11 +54,7 @@ function createCommands(modules) {
     };
 
   const play = withExpiredTimerCleared(transport.play);
-
-  function pause() {
-    interruptions.cancelResume();
-    return transport.pause();
-  }
+  const pause = () => transport.pause();
 
   return {
     ...queueCommands,

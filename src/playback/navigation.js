@@ -58,10 +58,10 @@ export function createNavigation({
     const canRewind =
       shouldStop && !activatedTrack && entry.id === state.currentEntryId;
 
-    resumePositions.savePosition(getCurrentEntry(state).song, 0);
     if (shouldStop) {
       transport.pause();
     }
+    resumePositions.savePosition(getCurrentEntry(state).song, 0);
     if (canAdopt) {
       driver.adoptTrack(activatedTrack);
     }

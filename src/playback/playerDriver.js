@@ -9,6 +9,7 @@ export function createPlayerDriver({ audioPlayer, trackBuilder, onError }) {
   let lastCommand = Promise.resolve();
   // Replaced whenever the active track changes, which cancels work on the old one.
   let slot = null;
+  let volume = 1;
 
   const createSlot = track => ({
     track,
@@ -52,7 +53,7 @@ export function createPlayerDriver({ audioPlayer, trackBuilder, onError }) {
       await enqueueCommand(async () => {
         if (loadSlot === slot) {
           loadSlot.isLoaded = true;
-          await audioPlayer.load(loadSlot.track, getOptions());
+          await audioPlayer.load(loadSlot.track, { ...getOptions(), volume });
         }
       });
     }
@@ -133,7 +134,12 @@ export function createPlayerDriver({ audioPlayer, trackBuilder, onError }) {
     seekTo: positionSec =>
       enqueueTrackCommand(() => audioPlayer.seekTo(positionSec)),
     pause: () => enqueueCommand(() => audioPlayer.pause()),
-    setVolume: volume => enqueueCommand(() => audioPlayer.setVolume(volume)),
+    setVolume(newVolume) {
+      if (newVolume !== volume) {
+        volume = newVolume;
+        enqueueCommand(() => audioPlayer.setVolume(newVolume));
+      }
+    },
     reset() {
       slot = null;
       return enqueueCommand(() => audioPlayer.reset());

@@ -21,6 +21,7 @@ export function createRecovery({
 }) {
   let failure = null;
   let failedSongCount = 0;
+  let latestDiagnosis = null;
 
   /** Neither native player reports the HTTP status, so a HEAD request reads it. */
   async function diagnoseFailure(track) {
@@ -110,8 +111,14 @@ export function createRecovery({
       driver.pause();
     }
 
-    const cause = await diagnoseFailure(track);
-    if (driver.hasTrack() || store.getState().currentEntryId !== entry.id) {
+    const diagnosis = diagnoseFailure(track);
+    latestDiagnosis = diagnosis;
+    const cause = await diagnosis;
+    const isObsolete =
+      diagnosis !== latestDiagnosis ||
+      driver.hasTrack() ||
+      store.getState().currentEntryId !== entry.id;
+    if (isObsolete) {
       return;
     }
     if (cause === 'withdrawn') {

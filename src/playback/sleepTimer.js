@@ -1,4 +1,6 @@
 export const FADE_DURATION_SEC = 8;
+/** A timeout can fire slightly before the wall clock reaches its deadline. */
+const EXPIRY_TOLERANCE_SEC = 0.1;
 const MS_PER_MINUTE = 60_000;
 
 /**
@@ -6,7 +8,6 @@ const MS_PER_MINUTE = 60_000;
  * timers stall with the screen off, so progress events call `update`.
  */
 export function createSleepTimer({ store, progressStore, driver, transport }) {
-  let appliedVolume = 1;
   let expiryTimeoutId;
 
   function getRemainingSec() {
@@ -26,25 +27,19 @@ export function createSleepTimer({ store, progressStore, driver, transport }) {
       Math.max(getRemainingSec() / FADE_DURATION_SEC, 0),
       1,
     );
-    const volume = store.getState().volume * gain;
-    if (volume !== appliedVolume) {
-      appliedVolume = volume;
-      driver.setVolume(volume);
-    }
+    driver.setVolume(store.getState().volume * gain);
   }
 
-  /** Returns true if the timer expired, and so paused playback, in this call. */
   function update() {
     const hasExpired =
       store.getState().sleepTimer?.kind === 'duration' &&
-      getRemainingSec() <= 0;
+      getRemainingSec() <= EXPIRY_TOLERANCE_SEC;
     if (hasExpired) {
       // The pause is queued first, so the restored volume is never heard.
       transport.pause();
       store.setState({ sleepTimer: null });
     }
     applyVolume();
-    return hasExpired;
   }
 
   function buildTimer({ minutes, endOfSong }) {

@@ -12,6 +12,7 @@ export function createTransport({
   toasts,
 }) {
   let playWhenReady = false;
+  let pauseReason = null;
   let isBuffering = true;
   let isServerUnreachable = false;
   let hasShownOfflineToast = false;
@@ -82,8 +83,10 @@ export function createTransport({
     return driver.play();
   }
 
-  function pause() {
+  /** @param {'command' | 'system' | 'interruption'} reason */
+  function pause(reason = 'command') {
     playWhenReady = false;
+    pauseReason = reason;
     const pausing = driver.pause();
     updateStatus();
     return pausing;
@@ -109,9 +112,10 @@ export function createTransport({
     updateStatus,
     syncNextTrack,
     getPlayWhenReady: () => playWhenReady,
+    getPauseReason: () => (playWhenReady ? null : pauseReason),
     /** False while the player may still report a position from before a seek or load. */
     isProgressReliable: () => !isBuffering && pendingSeekCount === 0,
-    /** Loads a newly selected entry. With no track and no wish to play, that waits for `play`. */
+    /** Loads a newly selected entry. If it stays paused and no track is loaded, `play` loads it. */
     loadSelectedEntry({ shouldPlay }) {
       playWhenReady = shouldPlay;
       hasShownOfflineToast = false;
@@ -123,7 +127,7 @@ export function createTransport({
       isBuffering = value;
       updateStatus();
     },
-    /** Silences the player but keeps the wish to play. */
+    /** Silences the player but keeps `playWhenReady`. */
     markServerUnreachable() {
       isServerUnreachable = true;
       driver.pause();
@@ -131,6 +135,7 @@ export function createTransport({
     },
     reset() {
       playWhenReady = false;
+      pauseReason = null;
       const resetting = driver.reset();
       progressStore.setState(INITIAL_PROGRESS);
       updateStatus();
