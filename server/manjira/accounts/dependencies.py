@@ -1,0 +1,72 @@
+"""Authentication of API requests.
+
+The dependencies do no I/O, so they run on the event loop. The session lookup happens when the
+endpoint opens the database through its `Listener`, on the one thread and connection that it uses.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import APIKeyQuery, HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import Executable, bindparam, select
+from sqlalchemy.orm import Session
+
+from manjira import database
+from manjira.accounts.models import AuthSession, User
+from manjira.accounts.tokens import TokenPurpose, decode_token
+from manjira.errors import UnauthorizedError
+
+_SELECT_SESSION = select(AuthSession.user_id).where(AuthSession.id == bindparam("session_id"))
+_LOCK_USER = _SELECT_SESSION.join(User).with_for_update(of=User, key_share=True)
+
+
+@dataclass(frozen=True)
+class Listener:
+    user_id: UUID
+    session_id: UUID
+
+    @contextmanager
+    def open_reader(self) -> Iterator[Session]:
+        with database.open_reader() as db:
+            self._require_session(db, _SELECT_SESSION)
+            yield db
+
+    @contextmanager
+    def open_transaction(self) -> Iterator[Session]:
+        """Yield a transaction that holds the user's row lock, so one user's writes are serial."""
+        with database.open_transaction() as db:
+            self._require_session(db, _LOCK_USER)
+            yield db
+
+    def _require_session(self, db: Session, statement: Executable) -> None:
+        if db.connection().scalar(statement, {"session_id": self.session_id}) is None:
+            raise UnauthorizedError("invalid_token", "The token's session has been revoked")
+
+
+async def authenticate_access_token(
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+) -> Listener:
+    claims = decode_token(TokenPurpose.ACCESS, credentials.credentials if credentials else None)
+    return Listener(claims.user_id, claims.session_id)
+
+
+async def authenticate_stream_token(
+    token: Annotated[str | None, Depends(APIKeyQuery(name="token", auto_error=False))],
+) -> Listener:
+    claims = decode_token(TokenPurpose.STREAM, token)
+    return Listener(claims.user_id, claims.session_id)
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+CurrentListener = Annotated[Listener, Depends(authenticate_access_token)]
+StreamListener = Annotated[Listener, Depends(authenticate_stream_token)]
+ClientAddress = Annotated[str, Depends(get_client_address)]

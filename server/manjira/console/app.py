@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def create_console() -> FastAPI:
+    return FastAPI(openapi_url=None)

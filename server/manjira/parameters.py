@@ -1,0 +1,14 @@
+"""Query parameters that several routers share."""
+
+from typing import Annotated
+
+from fastapi import Query
+
+from manjira.schemas import LanguageCode
+
+MAX_PAGE_SIZE = 500
+DEFAULT_PAGE_SIZE = 50
+
+PageLimit = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
+PageCursor = Annotated[str | None, Query(max_length=8000)]
+LanguageFilter = Annotated[LanguageCode | None, Query()]

@@ -1,0 +1,67 @@
+"""The Celery application.
+
+PostgreSQL records all pending work and a periodic task in each domain picks it up, so a message
+in Redis only makes a job start sooner. Tasks must therefore be safe to run twice.
+"""
+
+import logging
+from collections.abc import Callable
+
+from celery import Celery, Task
+from kombu.exceptions import OperationalError
+
+from manjira.config import get_settings
+from manjira.redis_client import REDIS_TIMEOUT_SEC
+
+logger = logging.getLogger(__name__)
+
+celery_app = Celery(
+    "manjira", include=["manjira.accounts.tasks", "manjira.ingest.tasks", "manjira.library.tasks"]
+)
+celery_app.add_defaults(
+    lambda: {
+        "broker_url": get_settings().redis_url,
+        "broker_connection_max_retries": None,
+        "broker_transport_options": {"socket_connect_timeout": REDIS_TIMEOUT_SEC, "max_retries": 0},
+        "beat_scheduler": "celery.beat:Scheduler",
+        "task_ignore_result": True,
+        "task_publish_retry": False,
+        "worker_enable_remote_control": False,
+        "worker_prefetch_multiplier": 1,
+    }
+)
+
+
+def register_periodic_task(interval_sec: float) -> Callable[[Callable[[], None]], Task]:
+    """Return a decorator that makes a function a task, which every worker's scheduler repeats."""
+
+    def register_task(function: Callable[[], None]) -> Task:
+        task = celery_app.task(function)
+        # Touching the task reads the settings, which importing this module must not need.
+        celery_app.on_after_finalize.connect(
+            lambda **_: celery_app.add_periodic_task(interval_sec, task.s(), expires=interval_sec),
+            weak=False,
+        )
+        return task
+
+    return register_task
+
+
+def enqueue_task(task: Task, *arguments: str) -> None:
+    """Ask a worker to run `task` now. Call it after the commit that records the work."""
+    try:
+        task.delay(*arguments)
+    except OperationalError as error:
+        logger.warning("Task %s deferred to its periodic run: %s", task.name, error)
+
+
+def run_worker(concurrency: int | None) -> None:
+    celery_app.Worker(
+        beat=True,
+        concurrency=concurrency,
+        loglevel="WARNING",
+        quiet=True,
+        without_gossip=True,
+        without_heartbeat=True,
+        without_mingle=True,
+    ).start()
