@@ -1,0 +1,26 @@
+const {
+  PORTS,
+  buildServerEnvironment,
+} = require('../../dev/runner/environment');
+const { startPrivateStack } = require('../../dev/runner/privateStack');
+
+const SONG_COUNT = 400;
+
+function describeDevelopmentStack() {
+  return {
+    apiUrl: `http://localhost:${PORTS.api}`,
+    previewUrl: `http://localhost:${PORTS.metro}/index.html`,
+    inboxUrl: `http://localhost:${PORTS.inbox}`,
+    env: buildServerEnvironment(),
+  };
+}
+
+/** With E2E_TARGET=dev the tests use a running `npm run dev`, which needs no build. */
+module.exports = async function setUpStack() {
+  const stack =
+    process.env.E2E_TARGET === 'dev'
+      ? describeDevelopmentStack()
+      : await startPrivateStack({ songCount: SONG_COUNT });
+  process.env.E2E_STACK = JSON.stringify(stack);
+  return stack.stop;
+};
