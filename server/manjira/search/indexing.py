@@ -18,7 +18,7 @@ from manjira.search.models import (
     SearchDocument,
     SongSearchDocument,
 )
-from manjira.search.phonetic_keys import build_phonetic_key
+from manjira.search.phonetic_keys import build_document_keys, build_phonetic_key
 from manjira.search.terms import build_document_terms
 from manjira.search.vocabulary import add_words
 
@@ -45,7 +45,7 @@ _SELECT_SONG_TEXT = (
 )
 
 # Singers, albums and deities repeat from song to song.
-_build_cached_key = lru_cache(maxsize=1000)(build_phonetic_key)
+_build_cached_keys = lru_cache(maxsize=1000)(build_document_keys)
 
 
 class _Document(TypedDict):
@@ -138,7 +138,7 @@ def _build_document(
 
 
 def _build_distinct_keys(texts: list[str | None]) -> list[str]:
-    keys = (_build_cached_key(text) for text in texts if text)
+    keys = (key for text in texts if text for key in _build_cached_keys(text))
     return list(dict.fromkeys(filter(None, keys)))
 
 

@@ -12,6 +12,7 @@ from collections.abc import Callable
 from functools import lru_cache
 
 from manjira.search.romanisation import SANSKRIT
+from manjira.search.scripts import BRAHMIC_WORD, Script, get_script
 from manjira.search.spelling import split_plain_words
 
 # Keeps every index term far below PostgreSQL's limit of 2,046 bytes a lexeme.
@@ -37,9 +38,12 @@ _RULE_SOURCES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     ("ee+", "i"),
     ("oo+", "u"),
     ("a+u|ou", "o"),
-    ("(?<=.)ae", "e"),
+    ("ae", "e"),
     ("(?<=e)y+|y(?=e)", ""),
     ("(?<=.)y", "i"),
+    # Anusvara: narasimha and narasinha, shankar and shangkar.
+    ("m(?=[sh])", "n"),
+    ("ngk", "nk"),
     # Vocalic r is read "ri" in the north and "ru" in the west and south.
     ("(?<=[bdgkmpst])ru", "ri"),
     # Doubled letters, except a consonant at the start: "zzz" is no spelling of "z".
@@ -54,24 +58,40 @@ _RULE_SOURCES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
 ]
 _RULES = [(re.compile(pattern), replacement) for pattern, replacement in _RULE_SOURCES]
 _CONSONANT_CLASSES = {"g": "k", "d": "t", "b": "p", "c": "s", "j": "s"}
+_VOICED_STOPS = {"k": "g", "t": "d", "p": "b"}
 _COARSE_LETTERS = str.maketrans(_CONSONANT_CLASSES | {"e": "i", "y": "i"} | dict.fromkeys("ao "))
 _SKELETON_LETTERS = str.maketrans(_CONSONANT_CLASSES | dict.fromkeys("aeiouy "))
 
 
-def build_phonetic_key(text: str) -> str:
-    """Returns the keys of the words of `text`, separated by spaces."""
-    # Read as Sanskrit, a word has the same vowels in every script.
-    words = split_plain_words(text, SANSKRIT)
+def build_phonetic_key(text: str, language: str = SANSKRIT) -> str:
+    """Return the keys of the words of `text`, separated by spaces.
+
+    Read as Sanskrit, a word has the same vowels in every script.
+    """
+    words = split_plain_words(text, language)
     return " ".join(filter(None, map(_build_word_key, words)))[:MAX_KEY_LENGTH].strip()
 
 
+def build_document_keys(text: str) -> list[str]:
+    """Return the phonetic key of `text`, then that of the other reading its script allows."""
+    key = build_phonetic_key(text)
+    scripts = {get_script(word) for word in BRAHMIC_WORD.findall(text)}
+    if Script.BENGALI in scripts:
+        # The inherent vowel is typed as "a" or as "o".
+        return [key, build_phonetic_key(text, "bn")]
+    if Script.TAMIL in scripts:
+        # Sanskrit loans start with a voiced stop that the script cannot show: guru, devi.
+        return [key, re.sub(r"\b[ktp]", lambda match: _VOICED_STOPS[match[0]], key)]
+    return [key]
+
+
 def build_coarse_key(phonetic_key: str) -> str:
-    """Merges what Tamil and Bengali do not distinguish: voicing, c, j and s, and a and o."""
+    """Merge what Tamil and Bengali do not distinguish: voicing, c, j and s, and a and o."""
     return phonetic_key.translate(_COARSE_LETTERS)
 
 
 def build_skeleton(phonetic_key: str) -> str:
-    """Returns the consonants of the coarse key."""
+    """Return the consonants of the coarse key."""
     return phonetic_key.translate(_SKELETON_LETTERS)
 
 

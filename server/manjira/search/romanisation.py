@@ -13,6 +13,7 @@ _DRAVIDIAN_SCRIPTS = {Script.TAMIL, Script.TELUGU, Script.KANNADA, Script.MALAYA
 # A final cluster that ends in one of these keeps its vowel: krishna, mitra, satya.
 _SONORANTS = {"y", "r", "l", "v", "n", "ṇ", "ñ"}
 _LABIALS = {"p", "ph", "b", "bh", "m"}
+_CONTINUANTS = {"y", "r", "l", "v", "ś", "ṣ", "s", "h"}
 _DANDAS = str.maketrans({"।": ".", "॥": "."})
 _SPACE_BEFORE_DANDA = re.compile(" +(?=[।॥])")
 
@@ -22,15 +23,16 @@ _VOWEL = "[aāiīuūeēoō]"
 _VOICING_CONTEXT = "(?<=[aāiīuūeēoōṅñṇnṉmyrlḷḻ])"
 _VOCALIC_R_AS_RU: _Rules = [("r̥", "ru")]
 _SCRIPT_RULES: dict[Script, _Rules] = {
-    Script.DEVANAGARI: [("jñ", "gy"), ("ṛ", "d")],
+    Script.DEVANAGARI: [("jñ", "gy"), ("ṛ", "d"), ("^mēṁ$", "mein")],
     Script.BENGALI: [
         ("jñ", "gy"),
         (f"(^|(?<={_VOWEL})|(?<=r))y", "j"),
         ("(?<=[śṣstdjh])b", "w"),
-        ("ṅ(?![kg])", "ng"),
+        ("ṅ(?!g)", "ng"),
+        ("ṁ", ""),
     ],
     Script.GURMUKHI: [],
-    Script.GUJARATI: [("jñ", "gn"), *_VOCALIC_R_AS_RU],
+    Script.GUJARATI: [("jñ", "gn"), ("ṁ", ""), *_VOCALIC_R_AS_RU],
     Script.ODIA: [("jñ", "gy"), ("^y", "j"), *_VOCALIC_R_AS_RU],
     # Tamil writes one letter for a voiced and a voiceless stop; the position selects the sound.
     Script.TAMIL: [
@@ -53,14 +55,21 @@ _LANGUAGE_RULES: dict[str | None, _Rules] = {
     "mr": [("jñ", "dny"), *_VOCALIC_R_AS_RU],
     SANSKRIT: [("jñ", "jn"), ("r̥", "ri")],
 }
-_COMMON_RULES: _Rules = [("r̥", "ri"), ("l̥", "li"), ("c(?!c)", "ch"), ("(?<=[sśd])v", "w")]
+_COMMON_RULES: _Rules = [
+    ("^māṁ$", "maa"),
+    ("ṁ", "n"),
+    ("r̥", "ri"),
+    ("l̥", "li"),
+    ("c(?!c)", "ch"),
+    ("(?<=[sśd])v", "w"),
+]
 _PLAIN_LETTERS = str.maketrans(
     dict(zip("āīūēōṅñṇṉṭḍṛṟḷẏ", "aiueonnnntdrrly", strict=True)) | {"ś": "sh", "ṣ": "sh", "ḻ": "zh"}
 )
 
 
 def romanise_text(text: str, language: str | None = None) -> str:
-    """Returns `text` with its Brahmic words in Latin letters and everything else unchanged.
+    """Return `text` with its Brahmic words in Latin letters and everything else unchanged.
 
     `language` is an ISO 639-1 code. Without it, Devanagari is read as Hindi; `"sa"` keeps every
     inherent vowel in any script.
@@ -84,7 +93,7 @@ def _romanise_word(word: str, language: str | None) -> str:
     spelling = "".join(
         syllable.consonant
         + (inherent_vowel if syllable.has_inherent_vowel else syllable.vowel)
-        + (_spell_nasal(syllable, following, script) if syllable.is_nasalised else "")
+        + (_spell_nasal(syllable, following, script, language) if syllable.is_nasalised else "")
         + ("h" if syllable.has_visarga and following is None else "")
         for syllable, following in zip(syllables, [*syllables[1:], None], strict=True)
     )
@@ -97,11 +106,15 @@ def _romanise_word(word: str, language: str | None) -> str:
     return spelling.translate(_PLAIN_LETTERS)
 
 
-def _spell_nasal(syllable: Syllable, following: Syllable | None, script: Script) -> str:
+def _spell_nasal(
+    syllable: Syllable, following: Syllable | None, script: Script, language: str | None
+) -> str:
+    """Return "ṁ" for a nasalised final vowel, which the spelling rules then resolve."""
+    is_read_as_m = script in _DRAVIDIAN_SCRIPTS
     if following is None:
-        if script is Script.BENGALI:
-            return "ng" if syllable.has_inherent_vowel else ""
-        return "m" if script in _DRAVIDIAN_SCRIPTS or syllable.has_inherent_vowel else "n"
+        return "m" if is_read_as_m or syllable.has_inherent_vowel else "ṁ"
+    if following.consonant in _CONTINUANTS:
+        return "m" if is_read_as_m or language == SANSKRIT else "n"
     return "m" if following.consonant in _LABIALS else "n"
 
 
@@ -113,7 +126,7 @@ def _delete_final_short_vowel(syllables: list[Syllable]) -> None:
 
 
 def _delete_schwas(syllables: list[Syllable], script: Script) -> None:
-    """Deletes the final inherent vowel, then, right to left, each one in the context VC_CV."""
+    """Delete the final inherent vowel, then, right to left, each one in the context VC_CV."""
     last = syllables[-1]
     has_sanskrit_ending = last.has_visarga or (last.has_inherent_vowel and last.is_nasalised)
     if len(syllables) == 1 or has_sanskrit_ending:

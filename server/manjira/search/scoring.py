@@ -1,6 +1,6 @@
 """Scores a candidate against a query, from 0 to 100."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable, Iterator
 from functools import lru_cache
 from itertools import accumulate
 from operator import mul
@@ -94,6 +94,10 @@ def _score_word(query: _Levels, word: _Levels, *, may_be_incomplete: bool) -> fl
     return score if score >= MIN_WORD_SCORE else 0
 
 
+def _get_column_maxima(rows: Iterable[list[float]]) -> Iterator[float]:
+    return map(max, zip(*rows, strict=True))
+
+
 class QueryScorer:
     """Holds the scores of fields and words that it has seen, so it serves one query."""
 
@@ -114,7 +118,7 @@ class QueryScorer:
             (candidate.opening_line_key, OPENING_LINE_WEIGHT),
         ]
         field_scores = [self._score_field(key, weight) for key, weight in fields if key]
-        phrase_score, *word_scores = map(max, zip(*field_scores, strict=True))
+        phrase_score, *word_scores = _get_column_maxima(field_scores)
         mean_word_score: float = sum(map(mul, word_scores, self._word_shares))
         return max(ANY_ORDER_WEIGHT * mean_word_score, phrase_score)
 
@@ -127,7 +131,7 @@ class QueryScorer:
                 stripped_score = _score_phrase(self._stripped_phrase, variants[-1])
                 phrase_score = max(phrase_score, REQUIRED_WORDS_WEIGHT * stripped_score)
             words = {key, *" ".join(variants).split()}
-            word_scores = map(max, zip(*map(self._score_words, words), strict=True))
+            word_scores = _get_column_maxima(map(self._score_words, words))
             self._field_scores[key, weight] = [
                 weight * score for score in (phrase_score, *word_scores)
             ]

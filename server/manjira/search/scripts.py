@@ -64,6 +64,7 @@ _SCRIPT_SPECIFIC_LETTERS = str.maketrans(
         "ૐ": "ઓમ્",
         "ௐ": "ஓம்",
         "ॲ": "ऍ",
+        "\u0982": "ঙ্",
         "ৎ": "ত্",
         "ৰ": "র",
         "ৱ": "\u09b5",
@@ -92,7 +93,7 @@ def get_script(word: str) -> Script:
 
 
 def split_syllables(word: str) -> list[Syllable]:
-    """Splits an NFC match of `BRAHMIC_WORD`. Signs without a sound are dropped."""
+    """Split an NFC match of `BRAHMIC_WORD`. Signs without a sound are dropped."""
     syllables: list[Syllable] = []
     is_geminated = False
     for character in word.replace(_BENGALI_AE, "আ").translate(_SCRIPT_SPECIFIC_LETTERS):
