@@ -137,13 +137,16 @@ export function createTrackPlayerAdapter() {
   async function load(track, options) {
     forgetTracks();
     loadedUrl = track.url;
-    await playControl.prepareLoad(options);
-    await TrackPlayer.load(registerTrack(track));
-    // Also at 0: iOS applies a failed track's pending seek to the next one loaded.
-    await TrackPlayer.seekTo(options.startSec);
-    // After a failure, iOS creates a new AVPlayer at full volume.
-    await TrackPlayer.setVolume(options.volume);
-    await replaceUpcomingTrack(null);
+    // Native calls run in the order issued, so none waits for a round trip.
+    await Promise.all([
+      playControl.prepareLoad(options),
+      TrackPlayer.removeUpcomingTracks(),
+      TrackPlayer.load(registerTrack(track)),
+      // Also at 0: iOS applies a failed track's position to the next one loaded.
+      TrackPlayer.seekTo(options.startSec),
+      // After a failure, iOS creates a new AVPlayer at full volume.
+      TrackPlayer.setVolume(options.volume),
+    ]);
     if (options.playWhenReady) {
       await playControl.play();
     }
