@@ -7,7 +7,6 @@ const { signIn } = require('./app');
 const test = playwright.test.extend({
   /** `{ apiUrl, previewUrl, inboxUrl, env }` of the server under test. */
   // Playwright reads a fixture's dependencies from this destructuring pattern.
-  // eslint-disable-next-line no-empty-pattern
   stack: ({}, provide) => provide(JSON.parse(process.env.E2E_STACK)),
 
   /** `page.goto('')` opens the preview. */
