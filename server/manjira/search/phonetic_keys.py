@@ -42,7 +42,7 @@ _RULE_SOURCES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     ("(?<=e)y+|y(?=e)", ""),
     ("(?<=.)y", "i"),
     # Anusvara: narasimha and narasinha, shankar and shangkar.
-    ("m(?=[sh])", "n"),
+    ("m(?=h|s[aeiou])", "n"),
     ("ngk", "nk"),
     # Vocalic r is read "ri" in the north and "ru" in the west and south.
     ("(?<=[bdgkmpst])ru", "ri"),

@@ -61,6 +61,7 @@ def _compare_prefix(prefix: str, text: str) -> float:
 
 
 def _score_phrase(query: _Levels, key: str) -> float:
+    """Return the best score of `query` as the whole of `key`, as its start, or inside it."""
     text = _build_levels(key)
     score = _compare(query, text)
     query_length = len(query.key)
@@ -70,28 +71,34 @@ def _score_phrase(query: _Levels, key: str) -> float:
     words = key.split()
     distances = [abs(length - query_length) for length in accumulate(map(len, words))]
     leading_words = " ".join(words[: distances.index(min(distances)) + 1])
-    return max(
-        score,
-        LEADING_WORDS_WEIGHT * _compare(query, _build_levels(leading_words)),
-        PREFIX_WEIGHT * _compare(query, text, _compare_prefix),
-        INFIX_WEIGHT * _compare(query, text, partial_ratio)
-        if query_length >= MIN_INFIX_LENGTH
-        else 0,
-    )
+    score = max(score, LEADING_WORDS_WEIGHT * _compare(query, _build_levels(leading_words)))
+    if score < 100 * PREFIX_WEIGHT:
+        score = max(score, PREFIX_WEIGHT * _compare(query, text, _compare_prefix))
+    if score < 100 * INFIX_WEIGHT and query_length >= MIN_INFIX_LENGTH:
+        score = max(score, INFIX_WEIGHT * _compare(query, text, partial_ratio))
+    return score
 
 
-def _score_word(query: _Levels, word: _Levels, *, may_be_incomplete: bool) -> float:
-    score = _compare(query, word)
-    if may_be_incomplete and word.key.startswith(query.key):
-        return max(score, PARTIAL_WORD_SCORE)
-    if len(query.key) >= MIN_INFIX_LENGTH and query.key.replace("a", "", 1) in word.key:
-        return max(score, COMPOUND_PART_SCORE)
-    if (
-        max(len(query.key), len(word.key)) >= MIN_TYPO_LENGTH
-        and OSA.distance(query.key, word.key) == 1
-    ):
+def _score_word(query: _Levels, word: str, *, may_be_incomplete: bool) -> float:
+    if word == query.key:
+        return 100
+    if may_be_incomplete and word.startswith(query.key):
+        return PARTIAL_WORD_SCORE
+    # Inside a compound, the word's first vowel is a later vowel, and so is dropped if it is "a".
+    if len(query.key) >= MIN_INFIX_LENGTH and query.key.replace("a", "", 1) in word:
+        return COMPOUND_PART_SCORE
+    if ratio(query.key, word) < MIN_WORD_SCORE:
+        return 0
+    score = _compare(query, _build_levels(word))
+    if max(len(query.key), len(word)) >= MIN_TYPO_LENGTH and OSA.distance(query.key, word) == 1:
         return max(score, TYPO_SCORE)
     return score if score >= MIN_WORD_SCORE else 0
+
+
+@lru_cache(maxsize=50_000)
+def _list_words(key: str) -> frozenset[str]:
+    """Return the words of `key`, and all of them joined as one."""
+    return frozenset([key.replace(" ", ""), *" ".join(build_key_variants(key)).split()])
 
 
 def _get_column_maxima(rows: Iterable[list[float]]) -> Iterator[float]:
@@ -99,49 +106,52 @@ def _get_column_maxima(rows: Iterable[list[float]]) -> Iterator[float]:
 
 
 class QueryScorer:
-    """Holds the scores of fields and words that it has seen, so it serves one query."""
+    """Caches the scores of the fields that it has seen, so it serves one query."""
 
     def __init__(self, key: str) -> None:
         variants = build_key_variants(key)
         self._phrase = _build_levels(variants[0])
-        self._stripped_phrase = _build_levels(variants[-1])
+        self._required_phrase = _build_levels(variants[-1])
         self._words = [_build_levels(word) for word in variants[-1].split()]
-        self._word_shares = [len(word.key) / len(self._stripped_phrase.key) for word in self._words]
-        self._field_scores: dict[tuple[str, float], list[float]] = {}
-        self._word_scores: dict[str, list[float]] = {}
+        self._word_shares = [len(word.key) / len(self._required_phrase.key) for word in self._words]
+        self._field_scores: dict[str, list[float]] = {}
 
     def score_candidate(self, candidate: Candidate) -> float:
         """Return the better of the query as a phrase in one field and as words in any fields."""
-        fields = [
-            *((key, 1.0) for key in candidate.title_keys),
-            *((key, CONTEXT_WEIGHT) for key in candidate.context_keys),
-            (candidate.opening_line_key, OPENING_LINE_WEIGHT),
-        ]
-        field_scores = [self._score_field(key, weight) for key, weight in fields if key]
-        phrase_score, *word_scores = _get_column_maxima(field_scores)
+        fields = [(key, 1.0) for key in candidate.title_keys]
+        if candidate.opening_line_key:
+            fields.append((candidate.opening_line_key, OPENING_LINE_WEIGHT))
+        score = max((weight * self._score_as_phrase(key) for key, weight in fields), default=0)
+        if score >= 100 * ANY_ORDER_WEIGHT:
+            return score
+
+        for key in candidate.context_keys:
+            fields.append((key, CONTEXT_WEIGHT))
+            if self._required_phrase.coarse_key == _build_levels(key).coarse_key:
+                score = max(score, CONTEXT_WEIGHT * self._score_as_phrase(key))
+        word_scores = _get_column_maxima(
+            [weight * each for each in self._score_as_words(key)] for key, weight in fields
+        )
         mean_word_score: float = sum(map(mul, word_scores, self._word_shares))
-        return max(ANY_ORDER_WEIGHT * mean_word_score, phrase_score)
+        return max(score, ANY_ORDER_WEIGHT * mean_word_score)
 
-    def _score_field(self, key: str, weight: float) -> list[float]:
-        """Return the phrase score, then the best score of each query word."""
-        if (key, weight) not in self._field_scores:
-            variants = build_key_variants(key)
-            phrase_score = _score_phrase(self._phrase, key)
-            if len(variants) > 1 or self._phrase != self._stripped_phrase:
-                stripped_score = _score_phrase(self._stripped_phrase, variants[-1])
-                phrase_score = max(phrase_score, REQUIRED_WORDS_WEIGHT * stripped_score)
-            words = {key, *" ".join(variants).split()}
-            word_scores = _get_column_maxima(map(self._score_words, words))
-            self._field_scores[key, weight] = [
-                weight * score for score in (phrase_score, *word_scores)
-            ]
-        return self._field_scores[key, weight]
+    def _score_as_phrase(self, key: str) -> float:
+        score = _score_phrase(self._phrase, key)
+        required_key = build_key_variants(key)[-1]
+        if required_key == key and self._required_phrase == self._phrase:
+            return score
+        return max(
+            score, REQUIRED_WORDS_WEIGHT * _score_phrase(self._required_phrase, required_key)
+        )
 
-    def _score_words(self, field_word: str) -> list[float]:
-        if field_word not in self._word_scores:
-            levels = _build_levels(field_word)
-            self._word_scores[field_word] = [
-                _score_word(word, levels, may_be_incomplete=word is self._words[-1])
-                for word in self._words
+    def _score_as_words(self, key: str) -> list[float]:
+        """Return the best score of each query word among the words of `key`."""
+        if key not in self._field_scores:
+            self._field_scores[key] = [
+                max(
+                    _score_word(query, word, may_be_incomplete=query is self._words[-1])
+                    for word in _list_words(key)
+                )
+                for query in self._words
             ]
-        return self._word_scores[field_word]
+        return self._field_scores[key]

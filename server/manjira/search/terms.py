@@ -12,6 +12,8 @@ from manjira.search.phonetic_keys import build_key_variants, build_skeleton
 NGRAM_LENGTH = 4
 MAX_QUERY_NGRAM_COUNT = 12
 _MIN_SKELETON_LENGTH = 2
+# A prefix scan this short would merge thousands of posting lists, so it is a lexeme of its own.
+_MAX_STORED_PREFIX_LENGTH = 2
 
 
 class Namespace(StrEnum):
@@ -31,13 +33,13 @@ def build_document_terms(
     """Return the text of the document's tsvector."""
     terms: set[str] = set()
     for key in _expand_keys(title_keys):
-        terms.add(Namespace.TITLE + key.replace(" ", ""))
+        terms.update(_add_namespace(Namespace.TITLE, _list_with_prefixes([key.replace(" ", "")])))
         terms.update(_add_namespace(Namespace.TITLE_WORD, key.split()))
     for key in (*title_keys, opening_line_key):
         terms.update(_build_key_ngrams(key), _build_skeleton_ngrams(key))
     for key in _expand_keys([*title_keys, opening_line_key, *context_keys]):
         words = key.split()
-        terms.update(_add_namespace(Namespace.ANY_WORD, words))
+        terms.update(_add_namespace(Namespace.ANY_WORD, _list_with_prefixes(words)))
         terms.update(_add_namespace(Namespace.WORD_SKELETON, map(build_skeleton, [*words, key])))
     return " ".join(f"'{term}'" for term in terms)
 
@@ -45,13 +47,15 @@ def build_document_terms(
 def build_strict_queries(key: str) -> list[str]:
     """Return queries that require every word of `key`, the most specific first."""
     variants = build_key_variants(key)
-    titles = [f"'{Namespace.TITLE}{variant.replace(' ', '')}'" for variant in variants]
+    titles = [variant.replace(" ", "") for variant in variants]
     words = variants[-1].split()
     queries = [
-        _join_any(titles),
+        _join_any(_quote(Namespace.TITLE, titles)),
         _join_all(_quote(Namespace.TITLE_WORD, words)),
-        _join_any(f"{title}:*" for title in titles),
-        _join_all(_quote(Namespace.ANY_WORD, words, is_last_prefix=True)),
+        _join_any(_quote_prefix(Namespace.TITLE, title) for title in titles),
+        _join_all(
+            [*_quote(Namespace.ANY_WORD, words[:-1]), _quote_prefix(Namespace.ANY_WORD, words[-1])]
+        ),
         _build_skeleton_query(variants[-1]),
     ]
     return list(filter(None, queries))
@@ -78,16 +82,19 @@ def _build_skeleton_query(key: str) -> str:
     skeleton = build_skeleton(key)
     if len(skeleton) < _MIN_SKELETON_LENGTH:
         return ""
-    word_skeletons = map(build_skeleton, key.split())
-    is_last_prefix = len(skeleton) > _MIN_SKELETON_LENGTH
-    alternatives = [
-        _join_all(_quote(Namespace.WORD_SKELETON, word_skeletons, is_last_prefix=is_last_prefix)),
-        f"'{Namespace.WORD_SKELETON}{skeleton}'",
-    ]
+    word_operands = _quote(Namespace.WORD_SKELETON, map(build_skeleton, key.split()))
+    if len(build_skeleton(key.split()[-1])) > _MAX_STORED_PREFIX_LENGTH:
+        word_operands[-1] += ":*"
+    alternatives = [_join_all(word_operands), *_quote(Namespace.WORD_SKELETON, [skeleton])]
     if len(skeleton) > NGRAM_LENGTH:
         # Finds the query inside a compound, however its words are joined or split.
         alternatives.append(_join_all(f"'{ngram}'" for ngram in _build_skeleton_ngrams(key)))
     return _join_any(alternatives)
+
+
+def _list_with_prefixes(values: list[str]) -> list[str]:
+    lengths = range(1, _MAX_STORED_PREFIX_LENGTH + 1)
+    return [*values, *(f"{value[:length]}*" for value in values for length in lengths)]
 
 
 def _build_key_ngrams(key: str) -> list[str]:
@@ -110,13 +117,13 @@ def _add_namespace(namespace: Namespace, values: Iterable[str]) -> list[str]:
     return [namespace + value for value in values if value]
 
 
-def _quote(
-    namespace: Namespace, values: Iterable[str], *, is_last_prefix: bool = False
-) -> list[str]:
-    operands = [f"'{term}'" for term in _add_namespace(namespace, values)]
-    if is_last_prefix:
-        operands[-1] += ":*"
-    return operands
+def _quote(namespace: Namespace, values: Iterable[str]) -> list[str]:
+    return [f"'{term}'" for term in _add_namespace(namespace, values)]
+
+
+def _quote_prefix(namespace: Namespace, prefix: str) -> str:
+    is_stored = len(prefix) <= _MAX_STORED_PREFIX_LENGTH
+    return f"'{namespace}{prefix}*'" if is_stored else f"'{namespace}{prefix}':*"
 
 
 def _join_all(operands: Iterable[str]) -> str:
