@@ -1,10 +1,16 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { runCleanups } from './cleanup';
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -27,6 +33,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 62 }),
   };
 });
+
+// TanStack Query notifies components from a timer, outside any act scope of the test.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

@@ -62,7 +62,7 @@ const authRoutes = {
     return respondWithNoContent();
   },
 
-  '/auth/forgot': () => respond(null, 202),
+  '/auth/forgot': () => respond({ message: 'Accepted' }, 202),
 };
 
 const userRoutes = {
