@@ -50,8 +50,12 @@ export function getAcceptanceMessage({ kind, payload }, response) {
 export function getRejectionMessage({ payload }, error) {
   switch (error.code) {
     case 'version_conflict':
-    case 'playlist_not_found':
       return syncStrings.conflict;
+    case 'not_found':
+      // Songs are only ever withdrawn, so for a playlist change another device deleted the playlist.
+      return payload.playlistId
+        ? syncStrings.conflict
+        : syncStrings.changeRejected;
     case 'duplicate_song':
       return syncStrings.duplicateSong;
     case 'duplicate_name':

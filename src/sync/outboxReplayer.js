@@ -34,7 +34,7 @@ export function createOutboxReplayer({
       const options = { idempotencyKey: id, signal };
       return { response: await api.library[kind](payload, options) };
     } catch (error) {
-      if (kind === 'deletePlaylist' && error.code === 'playlist_not_found') {
+      if (kind === 'deletePlaylist' && error.code === 'not_found') {
         return { response: null };
       }
       if (isRejection(error)) {

@@ -70,7 +70,8 @@ export function createPlaylistCommands({
     if (currentSongs) {
       submitSongChange('addSongs', payload, currentSongs);
     } else {
-      const summary = addToTotals(playlist, newSongs);
+      const unseenSongs = excludeSongs(newSongs, getShownSongs(playlistId));
+      const summary = addToTotals(playlist, unseenSongs);
       submitChange('addSongs', { ...payload, summary });
     }
     return { addedCount: newSongs.length, duplicateCount, error: null };
