@@ -19,11 +19,24 @@ export function formatSongSubtitle(song) {
   );
 }
 
-/** Formats a song list's size as "7 songs · 41 min". */
-export function formatSongListSummary(songs) {
-  const durationSec = songs.reduce((sum, song) => sum + song.durationSec, 0);
+/** Adds the singer, which tells recordings of the same song apart in search results. */
+export function formatRecordingSubtitle(song) {
   return joinDetails(
-    commonStrings.songCount(songs.length),
+    getDistinctNativeTitle(song),
+    getLanguageName(song.language),
+    song.singer,
+  );
+}
+
+/** Formats a song list's size as "7 songs · 41 min". */
+export function formatSongTotals({ songCount, durationSec }) {
+  return joinDetails(
+    commonStrings.songCount(songCount),
     durationSec > 0 && formatTotalDuration(durationSec),
   );
+}
+
+export function formatSongListSummary(songs) {
+  const durationSec = songs.reduce((sum, song) => sum + song.durationSec, 0);
+  return formatSongTotals({ songCount: songs.length, durationSec });
 }

@@ -14,6 +14,7 @@ const MIN_TEXT_WIDTH = 150;
 export function DetailHeader({
   id,
   artworkUrl,
+  artwork = <Artwork id={id} url={artworkUrl} size="card" />,
   kindLabel,
   title,
   nativeTitle,
@@ -23,7 +24,7 @@ export function DetailHeader({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      <Artwork id={id} url={artworkUrl} size="card" style={styles.artwork} />
+      <View style={styles.artwork}>{artwork}</View>
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         {kindLabel ? <AppText variant="label">{kindLabel}</AppText> : null}
         <AppText
@@ -77,7 +78,11 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  artwork: { ...shadows.artwork, width: ARTWORK_SIZE },
+  artwork: {
+    ...shadows.artwork,
+    width: ARTWORK_SIZE,
+    borderRadius: radii.card,
+  },
   text: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', marginTop: spacing.sm },
   skeletonText: { flex: 1, gap: spacing.md },

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { WIDE_PRESSED_SCALE } from '../../theme/motion';
+import { radii, spacing } from '../../theme/tokens';
+import { formatSongTotals } from '../../utils/songs';
+import { useRowLineCount } from '../songs/useRowLineCount';
+import { AppText } from '../ui/AppText';
+import { PressableScale } from '../ui/PressableScale';
+import { PlaylistCover } from './PlaylistCover';
+
+const COVER_SIZE = 56;
+
+/** Other props go to the pressable row. */
+export function PlaylistRow({ playlist, style, ...pressableProps }) {
+  const lineCount = useRowLineCount();
+  const totals = formatSongTotals(playlist);
+
+  return (
+    <PressableScale
+      aria-label={`${playlist.name}, ${totals}`}
+      pressedScale={WIDE_PRESSED_SCALE}
+      style={[styles.row, style]}
+      {...pressableProps}
+    >
+      <PlaylistCover playlist={playlist} style={styles.cover} />
+      <View style={styles.text}>
+        <AppText variant="rowTitle" numberOfLines={lineCount}>
+          {playlist.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {totals}
+        </AppText>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  cover: { width: COVER_SIZE, borderRadius: radii.artwork },
+  text: { flex: 1 },
+});
