@@ -1,6 +1,9 @@
 """Each test process has its own migrated database, Redis server and media directory."""
 
 import os
+from contextlib import ExitStack
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from uuid import uuid4
 
 import pytest
@@ -17,30 +20,38 @@ from manjira.schema_migration import migrate_database
 from tests.support.factories import create_test_listener
 from tests.support.infrastructure import RedisServer, create_temporary_database
 
+REDIS_SERVER_KEY = pytest.StashKey[RedisServer]()
+
+
+def pytest_configure(config):
+    """Replace the settings before collection, so that no import can cache the developer's own."""
+    resources = ExitStack()
+    config.add_cleanup(resources.close)
+    directory = Path(resources.enter_context(TemporaryDirectory(prefix="manjira_test_")))
+    redis_server = config.stash[REDIS_SERVER_KEY] = RedisServer(directory)
+    redis_server.start()
+    resources.callback(redis_server.stop)
+    os.environ.pop("MEDIA_REDIRECT_PREFIX", None)
+    os.environ.update(
+        DATABASE_URL=resources.enter_context(create_temporary_database()),
+        REDIS_URL=redis_server.url,
+        SECRET_KEY=uuid4().hex * 2,
+        MEDIA_DIRECTORY=str(directory / "media"),
+        PUBLIC_URL="https://manjira.example",
+        SMTP_URL="smtp://127.0.0.1:1",
+        MAIL_FROM="Manjira <no-reply@example.com>",
+    )
+    passwords.BCRYPT_ROUNDS = 4
+
 
 @pytest.fixture(scope="session")
-def redis_server(tmp_path_factory):
-    server = RedisServer(tmp_path_factory.mktemp("redis"))
-    server.start()
-    yield server
-    server.stop()
+def redis_server(pytestconfig):
+    return pytestconfig.stash[REDIS_SERVER_KEY]
 
 
 @pytest.fixture(scope="session", autouse=True)
-def environment(redis_server, tmp_path_factory):
-    with create_temporary_database() as database_url:
-        os.environ.update(
-            DATABASE_URL=database_url,
-            REDIS_URL=redis_server.url,
-            SECRET_KEY=uuid4().hex * 2,
-            MEDIA_DIRECTORY=str(tmp_path_factory.mktemp("media")),
-            PUBLIC_URL="https://manjira.example",
-            SMTP_URL="smtp://127.0.0.1:1",
-            MAIL_FROM="Manjira <no-reply@example.com>",
-        )
-        passwords.BCRYPT_ROUNDS = 4
-        migrate_database()
-        yield
+def environment():
+    migrate_database()
 
 
 @pytest.fixture(autouse=True)
