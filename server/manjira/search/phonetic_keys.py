@@ -57,6 +57,7 @@ _RULE_SOURCES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     ("ii+", "i"),
 ]
 _RULES = [(re.compile(pattern), replacement) for pattern, replacement in _RULE_SOURCES]
+_JOINED_SHRI = re.compile(r"\bsh?r(?:i+|ee)(?!ma[dt])(?=\w{3})")
 _CONSONANT_CLASSES = {"g": "k", "d": "t", "b": "p", "c": "s", "j": "s"}
 _VOICED_STOPS = {"k": "g", "t": "d", "p": "b"}
 _COARSE_LETTERS = str.maketrans(_CONSONANT_CLASSES | {"e": "i", "y": "i"} | dict.fromkeys("ao "))
@@ -68,7 +69,7 @@ def build_phonetic_key(text: str, language: str = SANSKRIT) -> str:
 
     Read as Sanskrit, a word has the same vowels in every script.
     """
-    words = split_plain_words(text, language)
+    words = _JOINED_SHRI.sub(r"\g<0> ", " ".join(split_plain_words(text, language))).split()
     return " ".join(filter(None, map(_build_word_key, words)))[:MAX_KEY_LENGTH].strip()
 
 
@@ -108,12 +109,13 @@ _OPTIONAL_WORDS = frozenset(
         "shri shrimad shrimati smt ji pandit pt bhai lord bhajan bhajans song songs by"
     ).split()
 )
-_JOINED_HONORIFIC = re.compile(r"^sri(?=\w{3})|(?<=\w{3})ji$")
+# Balaji is a name of its own, not "bal" with an honorific.
+_JOINED_JI = re.compile(r"(?<=\w{3})(?<!bal)ji$")
 
 
 @lru_cache(maxsize=20_000)
 def build_key_variants(phonetic_key: str) -> tuple[str, ...]:
     """Return `phonetic_key` and then, if some of its words are optional, the others alone."""
     words = [word for word in phonetic_key.split() if word not in _OPTIONAL_WORDS]
-    stripped_key = " ".join(_JOINED_HONORIFIC.sub("", word) for word in words)
+    stripped_key = " ".join(_JOINED_JI.sub("", word) for word in words)
     return (phonetic_key,) if stripped_key in {"", phonetic_key} else (phonetic_key, stripped_key)

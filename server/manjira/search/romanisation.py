@@ -23,13 +23,13 @@ _VOWEL = "[aāiīuūeēoō]"
 _VOICING_CONTEXT = "(?<=[aāiīuūeēoōṅñṇnṉmyrlḷḻ])"
 _VOCALIC_R_AS_RU: _Rules = [("r̥", "ru")]
 _SCRIPT_RULES: dict[Script, _Rules] = {
-    Script.DEVANAGARI: [("jñ", "gy"), ("ṛ", "d"), ("^mēṁ$", "mein")],
+    Script.DEVANAGARI: [("jñ", "gy"), ("ṛ", "d"), ("^mēṁ$", "mein"), ("(?<=ai)nn", "n")],
     Script.BENGALI: [
         ("jñ", "gy"),
         (f"(^|(?<={_VOWEL})|(?<=r))y", "j"),
         ("(?<=[śṣstdjh])b", "w"),
         ("ṅ(?!g)", "ng"),
-        ("ṁ", ""),
+        ("ṁ|n(?=ẏ)", ""),
     ],
     Script.GURMUKHI: [],
     Script.GUJARATI: [("jñ", "gn"), ("ṁ", ""), *_VOCALIC_R_AS_RU],
@@ -137,7 +137,9 @@ def _delete_schwas(syllables: list[Syllable], script: Script) -> None:
     )
     if not keeps_final_vowel:
         _delete_schwa(last)
-    for index in range(len(syllables) - 2, 0, -1):
+    # A final short vowel marks a Sanskrit word, which keeps the schwa before it: raghupati.
+    last_index = len(syllables) - (3 if last.vowel in {"i", "u"} else 2)
+    for index in range(last_index, 0, -1):
         previous, following = syllables[index - 1], syllables[index + 1]
         if previous.vowel and not previous.is_nasalised and following.consonant and following.vowel:
             _delete_schwa(syllables[index])
