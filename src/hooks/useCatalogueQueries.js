@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
+import { usePagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
 
 export const NEW_SONG_COUNT = 20;
@@ -7,23 +8,9 @@ export const TOP_RATED_PREVIEW_COUNT = 10;
 export const TOP_RATED_COUNT = 50;
 export const PAGE_SIZE = 40;
 const NEW_COLLECTION_COUNT_PER_KIND = 6;
-// Refetching a paged list requests every loaded page again, which is slow on a weak network.
-const PAGED_LIST_STALE_TIME_MS = 10 * 60 * 1000;
 
 const selectItems = page => page.items;
-const selectItemsOfPages = data => data.pages.flatMap(selectItems);
 const selectFeatured = response => response.featured;
-
-function usePagedQuery(queryKey, fetchPage) {
-  return useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
-    select: selectItemsOfPages,
-    staleTime: PAGED_LIST_STALE_TIME_MS,
-  });
-}
 
 export function useNewSongsQuery(language) {
   const { catalogue } = useServices().api;

@@ -89,7 +89,7 @@ export const catalogueStrings = {
     clear: 'Clear search',
     promptTitle: 'Find any bhajan',
     promptMessage:
-      'Type it as you say it, in English letters or your own script. Two letters are enough to start.',
+      'Type it as you say it, in English letters or your own script.',
     recent: 'Recent searches',
     clearRecent: 'Clear',
     clearRecentLabel: 'Clear recent searches',

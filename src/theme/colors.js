@@ -46,6 +46,8 @@ export const artworkColors = {
   onForeground: '#2a221c',
   motif: '#ffe3b8',
   scrim: '#2a0d04',
+  featuredStart: '#6b1a14',
+  featuredEnd: '#b4461a',
 };
 
 /** Start and end colours of the gradients that replace missing artwork. */

@@ -7,7 +7,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 
 const ARTWORK_SIZE = 132;
-const MAX_DISPLAY_TITLE_LENGTH = 22;
+const MAX_DISPLAY_TITLE_LENGTH = 28;
 const MIN_TEXT_WIDTH = 150;
 
 /** Artwork beside a title. The text moves below the artwork at large text sizes. */

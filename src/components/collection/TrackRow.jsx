@@ -15,11 +15,11 @@ import { PressableScale } from '../ui/PressableScale';
 const strings = catalogueStrings.collection;
 const CHECKBOX_SIZE = 22;
 
-// The checkbox is smaller than a touch target, so the wrapper takes the touch and the accessibility role.
+// The checkbox is smaller than a touch target, so the wrapper takes the touch and the role, and draws the outline.
 function TrackCheckbox({ song, isChecked, onToggle }) {
   const { colors } = useTheme();
   const isPlayable = isSongPlayable(song);
-  const uncheckedColor = isPlayable ? colors.textSecondary : colors.border;
+  const outlineColor = isPlayable ? colors.textSecondary : colors.border;
 
   return (
     <PressableScale
@@ -30,11 +30,21 @@ function TrackCheckbox({ song, isChecked, onToggle }) {
       onPress={() => onToggle(song)}
       style={styles.touchTarget}
     >
-      <View aria-hidden style={styles.checkboxFrame}>
+      <View
+        aria-hidden
+        style={[
+          styles.frame,
+          { borderColor: outlineColor },
+          isChecked && {
+            backgroundColor: colors.checkboxFill,
+            borderColor: colors.checkboxFill,
+          },
+        ]}
+      >
         <Checkbox
           value={isChecked}
-          color={isChecked ? colors.checkboxFill : uncheckedColor}
-          style={styles.checkbox}
+          color={colors.checkboxFill}
+          style={[styles.checkbox, !isChecked && styles.hidden]}
         />
       </View>
     </PressableScale>
@@ -89,7 +99,16 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.lg,
   },
-  checkboxFrame: { pointerEvents: 'none' },
-  checkbox: { width: CHECKBOX_SIZE, height: CHECKBOX_SIZE, borderRadius: 6 },
+  frame: {
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: 6,
+    pointerEvents: 'none',
+  },
+  checkbox: { width: 17, height: 17 },
+  hidden: { opacity: 0 },
   discHeading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -7,14 +7,14 @@ import { radii, shadows, spacing } from '../../theme/tokens';
 import { PlayAllButton } from '../songs/PlayAllButton';
 import { AppText } from '../ui/AppText';
 import { Artwork } from '../ui/Artwork';
-import { ArtworkFallback } from '../ui/ArtworkFallback';
-import { ArtworkImage } from '../ui/ArtworkImage';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
+import { FeaturedBackground } from './FeaturedBackground';
 
 const strings = catalogueStrings.home;
 const CARD_HEIGHT = 140;
-const BLUR_RADIUS = 40;
+const CARD_PADDING = 20;
+const ARTWORK_SIZE = 100;
 
 /** Today's deity or festival. The card opens the deity, and its button plays the featured songs. */
 export function FeaturedCard({
@@ -29,13 +29,15 @@ export function FeaturedCard({
 
   return (
     <View style={styles.card}>
-      <ArtworkFallback id={deity.id} hasRosette={false} />
-      <ArtworkImage url={artworkUrl} size="card" blurRadius={BLUR_RADIUS} />
+      <FeaturedBackground motifInset={CARD_PADDING + ARTWORK_SIZE / 2} />
       <Pressable
         role="button"
         aria-label={`${occasion}, ${deity.name}`}
         onPress={() => navigation.navigate('Deity', { id: deity.id })}
-        style={({ pressed }) => [styles.scrim, pressed && styles.pressedScrim]}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          pressed && styles.pressed,
+        ]}
       />
       <View style={styles.content}>
         <View aria-hidden style={styles.passThrough}>
@@ -82,17 +84,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.largeCard,
     overflow: 'hidden',
   },
-  scrim: {
-    ...StyleSheet.absoluteFillObject,
-    backgroundColor: artworkColors.scrim,
-    opacity: 0.4,
-  },
-  pressedScrim: { opacity: 0.75 },
+  pressed: { backgroundColor: artworkColors.scrim, opacity: 0.3 },
   content: {
     flex: 1,
     alignItems: 'flex-start',
     gap: 6,
-    paddingLeft: 20,
+    paddingLeft: CARD_PADDING,
     paddingVertical: 14,
     pointerEvents: 'box-none',
   },
@@ -100,8 +97,8 @@ const styles = StyleSheet.create({
   text: { color: artworkColors.foreground },
   artwork: {
     ...shadows.artwork,
-    width: 100,
-    marginRight: 20,
+    width: ARTWORK_SIZE,
+    marginRight: CARD_PADDING,
     pointerEvents: 'none',
   },
   skeleton: { marginHorizontal: spacing.gutter },

@@ -9,6 +9,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { MiniPlayer } from '../player/MiniPlayer';
 import { AppText } from '../ui/AppText';
+import { BackgroundFade } from '../ui/BackgroundFade';
 import { FloatingSurface } from '../ui/FloatingSurface';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
@@ -21,6 +22,10 @@ const TAB_ICONS = {
   LibraryTab: Library,
 };
 const MAX_LABEL_FONT_SCALE = 1.3;
+const FADE_STOPS = [
+  { offset: 0.1, opacity: 0 },
+  { offset: 0.7, opacity: 1 },
+];
 
 function Tab({ routeName, isSelected, onPress }) {
   const color = isSelected ? 'accent' : 'textSecondary';
@@ -78,6 +83,7 @@ export function TabBar({ state, navigation, insets }) {
         { paddingBottom: Math.max(insets.bottom, spacing.barInset) },
       ]}
     >
+      <BackgroundFade stops={FADE_STOPS} />
       <FloatingSurface>
         {hasQueue && (
           <>

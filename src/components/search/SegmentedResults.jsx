@@ -5,7 +5,7 @@ import { usePlaySongList } from '../../hooks/usePlaySongList';
 import { catalogueStrings } from '../../strings/catalogue';
 import { Search } from '../../theme/icons';
 import { spacing } from '../../theme/tokens';
-import { isSongPlayable } from '../../utils/songs';
+import { formatRecordingSubtitle, isSongPlayable } from '../../utils/songs';
 import { CardGrid } from '../browse/CardGrid';
 import { CollectionCard } from '../browse/CollectionCard';
 import { SongRow } from '../songs/SongRow';
@@ -45,7 +45,11 @@ export function SegmentedResults({ results, onResultPress }) {
     index === 0 && isSongPlayable(song) ? (
       <BestMatchCard song={song} onPress={playSong} />
     ) : (
-      <SongRow song={song} onPress={playSong} />
+      <SongRow
+        song={song}
+        subtitle={formatRecordingSubtitle(song)}
+        onPress={playSong}
+      />
     );
 
   const renderCard = collection => (

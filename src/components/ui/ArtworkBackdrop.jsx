@@ -1,36 +1,28 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '../../theme/useTheme';
 import { ArtworkFallback } from './ArtworkFallback';
 import { ArtworkImage } from './ArtworkImage';
+import { BackgroundFade } from './BackgroundFade';
 
 const BLUR_RADIUS = 50;
+const FADE_STOPS = [
+  { offset: 0, opacity: 0.58 },
+  { offset: 0.45, opacity: 0.84 },
+  { offset: 0.95, opacity: 1 },
+];
 
 /** Blurred artwork, positioned behind the top of its parent, that fades into the background over `height`. */
 export function ArtworkBackdrop({ id, url, height = '100%' }) {
-  const { colors } = useTheme();
-  const gradientId = useId();
-
   return (
     <View aria-hidden style={[styles.backdrop, { height }]}>
-      <ArtworkFallback id={id} hasRosette={false} />
-      <ArtworkImage url={url} size="list" blurRadius={BLUR_RADIUS} />
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.background} stopOpacity={0.58} />
-            <Stop
-              offset="0.45"
-              stopColor={colors.background}
-              stopOpacity={0.84}
-            />
-            <Stop offset="0.95" stopColor={colors.background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      {url ? (
+        <View style={styles.image}>
+          <ArtworkImage url={url} size="list" blurRadius={BLUR_RADIUS} />
+        </View>
+      ) : (
+        <ArtworkFallback id={id} hasRosette={false} />
+      )}
+      <BackgroundFade stops={FADE_STOPS} />
     </View>
   );
 }
@@ -44,4 +36,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
+  // The image overflows the backdrop so that its blurred edges are cropped.
+  image: { position: 'absolute', inset: -BLUR_RADIUS },
 });

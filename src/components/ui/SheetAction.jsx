@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     minHeight: 50,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   text: { flex: 1 },
 });
