@@ -41,8 +41,8 @@ _RULE_SOURCES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     ("ae", "e"),
     ("(?<=e)y+|y(?=e)", ""),
     ("(?<=.)y", "i"),
-    # Anusvara: narasimha and narasinha, shankar and shangkar.
-    ("m(?=h|s[aeiou])", "n"),
+    # Anusvara: narasimha and narasinha, samsar and sansar, shankar and shangkar.
+    ("m(?=h)|(?<=^[hs]a)m(?=s)", "n"),
     ("ngk", "nk"),
     # Vocalic r is read "ri" in the north and "ru" in the west and south.
     ("(?<=[bdgkmpst])ru", "ri"),
