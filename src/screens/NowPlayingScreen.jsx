@@ -1,5 +1,10 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DragToDismiss } from '../components/player/DragToDismiss';
@@ -24,6 +29,7 @@ import { Ellipsis } from '../theme/icons';
 import { spacing } from '../theme/tokens';
 
 const HEADER_HEIGHT = 60;
+const MIN_SPACIOUS_WINDOW_HEIGHT = 760;
 
 function PlayerHeader({ song }) {
   const { overlays } = useServices();
@@ -72,6 +78,7 @@ function PlayerContent({ song }) {
 
 export function NowPlayingScreen({ navigation }) {
   const insets = useSafeAreaInsets();
+  const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_WINDOW_HEIGHT;
   const song = useCurrentSong();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -96,6 +103,7 @@ export function NowPlayingScreen({ navigation }) {
           onContentSizeChange={(width, height) => setContentHeight(height)}
           contentContainerStyle={[
             styles.content,
+            isSpacious && styles.spaciousContent,
             { paddingBottom: Math.max(insets.bottom, spacing.sm) },
           ]}
         >
@@ -112,5 +120,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
   },
+  spaciousContent: { gap: 3, paddingTop: spacing.xs },
   heading: { marginTop: spacing.md },
 });

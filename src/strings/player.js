@@ -24,7 +24,7 @@ export const playerStrings = {
   offline: 'No connection',
   songsBySinger: singer => `Songs by ${singer}`,
   emptyTitle: 'Nothing is playing',
-  emptyMessage: 'Choose a song and it will appear here.',
+  emptyMessage: 'Choose a song to begin.',
   backToSong: 'Back to the song',
   findSong: 'Find a song',
 
@@ -77,7 +77,7 @@ export const playerStrings = {
 
   sleepTimer: {
     title: 'Sleep timer',
-    subtitle: 'The music fades out gently, even with the screen locked.',
+    subtitle: 'The music fades out gently.',
     off: 'Off',
     minutes: minuteCount => `${minuteCount} minutes`,
     endOfSong: 'End of this song',
@@ -117,7 +117,7 @@ export const playerStrings = {
     addFromSearch: 'Add from Search',
     addFromLibrary: 'Add from Library',
     emptyTitle: 'Your queue is empty',
-    emptyMessage: 'Add songs and they will play one after another.',
+    emptyMessage: 'Add a few songs to hear in order.',
   },
 
   addSongs: {
@@ -159,7 +159,7 @@ export const playerStrings = {
     playing: 'Playing',
     musicPaused: 'Music is paused while you watch',
     emptyTitle: 'No related videos found.',
-    emptyMessage: 'Videos of this album or movie will appear here.',
+    emptyMessage: 'This song has no videos yet.',
     error: "Couldn't load the videos",
     playbackError: "Couldn't play this video",
   },
@@ -169,7 +169,7 @@ export const playerStrings = {
     addToQueue: 'Add to queue',
     sourceTitle: 'a shared link',
     notFoundTitle: 'Song not found',
-    notFoundMessage: 'The link may be incomplete. Ask for it again.',
+    notFoundMessage: 'The link may be incomplete.',
     error: "Couldn't load this song",
   },
 };

@@ -17,10 +17,12 @@ export const LyricsLine = memo(function LyricsLine({
   startSec,
   fontSize,
   isActive,
+  isPast,
   onSeek,
   onOffsetChange,
 }) {
   const { colors } = useTheme();
+  const inactiveColor = isPast ? 'textSecondary' : 'textPrimary';
   const textStyle = {
     fontSize,
     lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO),
@@ -51,7 +53,7 @@ export const LyricsLine = memo(function LyricsLine({
     >
       <AppText
         variant="rowTitle"
-        color={isActive ? 'onAccentContainer' : 'textSecondary'}
+        color={isActive ? 'onAccentContainer' : inactiveColor}
         style={textStyle}
       >
         {text}

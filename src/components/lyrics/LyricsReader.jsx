@@ -47,6 +47,7 @@ export function LyricsReader({ lines, header }) {
             startSec={line.startSec}
             fontSize={fontSize}
             isActive={index === activeIndex}
+            isPast={index < activeIndex}
             onSeek={seekToLine}
             onOffsetChange={setLineOffset}
           />

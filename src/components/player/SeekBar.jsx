@@ -47,7 +47,7 @@ export function SeekBar({ children }) {
         valueText={playerStrings.seekValue(position, duration)}
         onAdjust={seekByStep}
         onSlidingStart={setScrubFraction}
-        // Android also reports changes that the value prop caused.
+        // An arrow key changes the value with no start or completion, and must not begin a scrub.
         onValueChange={fraction =>
           setScrubFraction(previous => (previous === null ? null : fraction))
         }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFindSongAction } from '../../hooks/useFindSongAction';
 import { useServices } from '../../hooks/useServices';
@@ -19,7 +19,11 @@ import { PlayerArtwork } from './PlayerArtwork';
 import { SongHeading } from './SongHeading';
 
 const strings = playerStrings.songLink;
-const ARTWORK_SIZE = 260;
+const ARTWORK_HEIGHT_RATIO = 0.33;
+
+function useArtworkSize() {
+  return Math.round(useWindowDimensions().height * ARTWORK_HEIGHT_RATIO);
+}
 
 function PlayActions({ song }) {
   const navigation = useNavigation();
@@ -53,11 +57,12 @@ function PlayActions({ song }) {
 
 export function SharedSong({ song }) {
   const findSongAction = useFindSongAction();
+  const artworkSize = useArtworkSize();
   const isPlayable = isSongPlayable(song);
 
   return (
     <View style={styles.container}>
-      <View style={styles.artwork}>
+      <View style={{ height: artworkSize }}>
         <PlayerArtwork song={song} />
       </View>
       <View>
@@ -88,11 +93,12 @@ export function SharedSong({ song }) {
 }
 
 export function SharedSongSkeleton() {
+  const artworkSize = useArtworkSize();
   return (
     <SkeletonGroup style={[styles.container, styles.skeleton]}>
       <Skeleton
-        width={ARTWORK_SIZE}
-        height={ARTWORK_SIZE}
+        width={artworkSize}
+        height={artworkSize}
         radius={radii.largeCard}
       />
       <Skeleton width="60%" height={26} />
@@ -108,7 +114,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
   },
-  artwork: { height: ARTWORK_SIZE },
   details: { marginTop: spacing.xs, textAlign: 'center' },
   actions: { gap: 10 },
   skeleton: { alignItems: 'center' },

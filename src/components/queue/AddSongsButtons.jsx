@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.lg,
   },
   button: { flexGrow: 1 },

@@ -31,7 +31,9 @@ export function ReorderableSongRow({
 
   return (
     <View>
-      {isDragging && <View style={[cardStyle, shadows.bar]} />}
+      {isDragging && (
+        <View testID="dragged-row" style={[cardStyle, shadows.bar]} />
+      )}
       <SwipeToRemove isEnabled={!isDragging} onRemove={onRemove}>
         <View style={styles.row}>
           {isCurrent && <View style={cardStyle} />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { resolveUrl } from '../../api/urls';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -16,11 +16,14 @@ import { Icon } from '../ui/Icon';
 const strings = playerStrings.videos;
 // YouTube requires an embedded player of at least 200 by 200.
 const MIN_PLAYER_HEIGHT = 200;
+const VIDEO_ASPECT_RATIO = 16 / 9;
 
 export function VideoPlayer({ video }) {
   const { platform, apiBaseUrl } = useServices();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const playerWidth = useWindowDimensions().width - 2 * spacing.barInset;
+  const height = Math.max(MIN_PLAYER_HEIGHT, playerWidth / VIDEO_ASPECT_RATIO);
   // A web view reports no error for a frame that fails to load.
   const [hasFailed, setHasFailed] = useState(!isOnline);
 
@@ -28,7 +31,11 @@ export function VideoPlayer({ video }) {
     <View style={styles.container}>
       {hasFailed ? (
         <View
-          style={[styles.frame, styles.error, { backgroundColor: colors.fill }]}
+          style={[
+            styles.frame,
+            styles.error,
+            { minHeight: height, backgroundColor: colors.fill },
+          ]}
         >
           <Icon
             icon={isOnline ? CircleAlert : CloudOff}
@@ -49,7 +56,7 @@ export function VideoPlayer({ video }) {
           embedUrl={resolveUrl(apiBaseUrl, video.embedUrl)}
           title={video.title}
           onError={() => setHasFailed(true)}
-          style={[styles.frame, { backgroundColor: colors.scrim }]}
+          style={[styles.frame, { height, backgroundColor: colors.scrim }]}
         />
       )}
       <View style={styles.caption}>
@@ -67,7 +74,6 @@ export function VideoPlayer({ video }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingVertical: spacing.sm },
   frame: {
-    height: MIN_PLAYER_HEIGHT,
     marginHorizontal: spacing.barInset,
     borderRadius: radii.card,
     overflow: 'hidden',
