@@ -4,48 +4,20 @@ import { SheetAction } from '../components/ui/SheetAction';
 import { useFavourite } from '../hooks/useFavourite';
 import { useServices } from '../hooks/useServices';
 import { useShareSong } from '../hooks/useShareSong';
-import { openDetailScreen } from '../navigation/navigationRef';
 import { catalogueStrings } from '../strings/catalogue';
 import { commonStrings } from '../strings/common';
 import {
-  Clapperboard,
-  Disc3,
   Flag,
   Heart,
   ListEnd,
   ListPlus,
   ListStart,
-  MicVocal,
   Share2,
 } from '../theme/icons';
 import { formatSongSubtitle, isSongPlayable } from '../utils/songs';
+import { buildNavigationActions } from './songNavigationActions';
 
 const strings = catalogueStrings.songActions;
-
-function buildNavigationActions(song) {
-  return [
-    song.albumId && {
-      icon: Disc3,
-      label: strings.openAlbum,
-      description: song.albumTitle,
-      onPress: () =>
-        openDetailScreen('Collection', { kind: 'album', id: song.albumId }),
-    },
-    song.movieId && {
-      icon: Clapperboard,
-      label: strings.openMovie,
-      description: song.movieTitle,
-      onPress: () =>
-        openDetailScreen('Collection', { kind: 'movie', id: song.movieId }),
-    },
-    song.singer && {
-      icon: MicVocal,
-      label: strings.openSinger,
-      description: song.singer,
-      onPress: () => openDetailScreen('Singer', { name: song.singer }),
-    },
-  ];
-}
 
 /** A withdrawn song keeps only the actions that remove it or navigate away from it. */
 export function SongActionsSheet({ song, extraActions = [], onClose }) {

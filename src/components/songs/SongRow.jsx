@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { commonStrings } from '../../strings/common';
 import { Ellipsis } from '../../theme/icons';
 import { WIDE_PRESSED_SCALE } from '../../theme/motion';
-import { sizes, spacing } from '../../theme/tokens';
+import { opacities, sizes, spacing } from '../../theme/tokens';
 import { formatSongSubtitle, isSongPlayable } from '../../utils/songs';
 import { AppText } from '../ui/AppText';
 import { Artwork } from '../ui/Artwork';
@@ -24,7 +24,7 @@ import { useRowLineCount } from './useRowLineCount';
  * @param {import('react').ReactNode} [props.trailing] Replaces the menu button.
  * @param {import('react').ReactNode} [props.accessory] Static content after the text, described by `accessoryLabel`.
  * @param {boolean} [props.isCurrent] Overrides the match by song id, for a list that can hold a song twice.
- * @param {boolean} [props.isDimmed] Greys out a song that remains playable.
+ * @param {boolean} [props.isDimmed] De-emphasises a song that remains playable.
  * @param {{icon: object, label: string, onPress: () => void}[]} [props.extraActions] Added to the song's action sheet.
  */
 export const SongRow = memo(function SongRow({
@@ -71,7 +71,8 @@ export const SongRow = memo(function SongRow({
           <Artwork
             id={song.id}
             url={song.artworkUrl}
-            isUnavailable={isGreyedOut}
+            isUnavailable={!isPlayable}
+            style={isDimmed && styles.dimmed}
           />
         )}
         <View style={styles.text}>
@@ -122,5 +123,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.songRow,
     paddingVertical: spacing.xs,
   },
+  dimmed: { opacity: opacities.disabled },
   text: { flex: 1 },
 });
