@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from operator import attrgetter
+from uuid import UUID
 
 from dev.seed.catalogue import HIGHLIGHTS, LANGUAGES, Catalogue, Collection
 from dev.seed.covers import Cover, assign_covers, parse_cover
@@ -31,7 +32,7 @@ def set_deity_artwork(deities: Sequence[Deity], artwork_hashes: dict[Cover, str]
 def generate_displayed_lists(catalogue: Catalogue) -> Iterator[list[Collection]]:
     """Yield the collections whose covers Home, Top Rated and Browse show, in display order."""
     collections: list[Collection] = [*catalogue.albums, *catalogue.movies]
-    collections_by_id = {collection.id: collection for collection in collections}
+    collections_by_id: dict[UUID | None, Collection] = {each.id: each for each in collections}
     top_rated_songs = sorted(
         (song for song in catalogue.songs if song.rating_count >= MIN_TOP_RATED_RATING_COUNT),
         key=get_top_rated_key,

@@ -94,7 +94,8 @@ def compose_melody(piece: Piece) -> list[list[Note]]:
 
 
 def build_time_axis(duration_sec: float) -> Signal:
-    return np.arange(round(duration_sec * SAMPLE_RATE_HZ), dtype=np.float32) / SAMPLE_RATE_HZ
+    sample_indexes = np.arange(round(duration_sec * SAMPLE_RATE_HZ), dtype=np.float32)
+    return sample_indexes / np.float32(SAMPLE_RATE_HZ)
 
 
 def smooth_curve(curve: NDArray[np.float64], window_sec: float) -> NDArray[np.float64]:

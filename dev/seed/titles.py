@@ -10,7 +10,7 @@ from typing import Literal, NamedTuple
 from dev.seed.data_files import read_table
 
 # Browse opens on these initials, so they are left to the titles in collection_titles.tsv.
-RESERVED_INITIALS = ("A", "B", "C", "D")
+RESERVED_INITIALS = tuple("ABCDEFGHI")
 
 CollectionKind = Literal["album", "movie"]
 

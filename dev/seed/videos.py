@@ -62,6 +62,7 @@ def build_videos(catalogue: Catalogue) -> list[Video]:
     videos = []
     for collection in collections:
         is_movie = isinstance(collection, Movie)
+        title_column = "movie_title" if is_movie else "album_title"
         for index, clip in enumerate(CLIPS):
             url_stem = f"/{VIDEO_DIRECTORY_NAME}/{clip['name']}"
             videos.append(
@@ -69,7 +70,7 @@ def build_videos(catalogue: Catalogue) -> list[Video]:
                     id=create_uuid(rng),
                     movie_id=collection.id if is_movie else None,
                     album_id=None if is_movie else collection.id,
-                    title=f"{collection.title}: {clip['movie_title' if is_movie else 'album_title']}",
+                    title=f"{collection.title}: {clip[title_column]}",
                     thumbnail_url=f"{url_stem}.jpg",
                     embed_url=f"{url_stem}.html",
                     added_at=collection.added_at + timedelta(minutes=index),
