@@ -103,19 +103,23 @@ def _build_word_key(word: str) -> str:
     return word
 
 
-# Honorifics, and words that people add to a search.
-_OPTIONAL_WORDS = frozenset(
-    build_phonetic_key(
-        "shri shrimad shrimati smt ji pandit pt bhai lord bhajan bhajans song songs by"
-    ).split()
+_HONORIFICS = frozenset(
+    build_phonetic_key("shri shrimad shrimati smt ji pandit pt bhai lord").split()
 )
+# People add these to a query, as in "krishna bhajans by ...". In a title they are ordinary words.
+_GENERIC_WORDS = frozenset(build_phonetic_key("bhajan bhajans song songs by").split())
 # Balaji is a name of its own, not "bal" with an honorific.
 _JOINED_JI = re.compile(r"(?<=\w{3})(?<!bal)ji$")
 
 
 @lru_cache(maxsize=20_000)
-def build_key_variants(phonetic_key: str) -> tuple[str, ...]:
-    """Return `phonetic_key` and then, if some of its words are optional, the others alone."""
-    words = [word for word in phonetic_key.split() if word not in _OPTIONAL_WORDS]
-    stripped_key = " ".join(_JOINED_JI.sub("", word) for word in words)
-    return (phonetic_key,) if stripped_key in {"", phonetic_key} else (phonetic_key, stripped_key)
+def strip_honorifics(phonetic_key: str) -> str:
+    """Return `phonetic_key` unchanged if it has no other words."""
+    words = [word for word in phonetic_key.split() if word not in _HONORIFICS]
+    return " ".join(_JOINED_JI.sub("", word) for word in words) or phonetic_key
+
+
+def strip_optional_words(query_key: str) -> str:
+    """Return the words of `query_key` that a result has to match."""
+    words = [word for word in query_key.split() if word not in _GENERIC_WORDS]
+    return strip_honorifics(" ".join(words) or query_key)

@@ -10,7 +10,12 @@ from rapidfuzz.distance import OSA
 from rapidfuzz.fuzz import partial_ratio, ratio
 
 from manjira.search.candidates import Candidate
-from manjira.search.phonetic_keys import build_coarse_key, build_key_variants, build_skeleton
+from manjira.search.phonetic_keys import (
+    build_coarse_key,
+    build_skeleton,
+    strip_honorifics,
+    strip_optional_words,
+)
 
 # The best score of each kind of match, as a share of the score of the whole title.
 REQUIRED_WORDS_WEIGHT = 0.98
@@ -98,7 +103,7 @@ def _score_word(query: _Levels, word: str, *, may_be_incomplete: bool) -> float:
 @lru_cache(maxsize=50_000)
 def _list_words(key: str) -> frozenset[str]:
     """Return the words of `key`, and all of them joined as one."""
-    return frozenset([key.replace(" ", ""), *" ".join(build_key_variants(key)).split()])
+    return frozenset([key.replace(" ", ""), *key.split(), *strip_honorifics(key).split()])
 
 
 def _get_column_maxima(rows: Iterable[list[float]]) -> Iterator[float]:
@@ -109,10 +114,10 @@ class QueryScorer:
     """Caches the scores of the fields that it has seen, so it serves one query."""
 
     def __init__(self, key: str) -> None:
-        variants = build_key_variants(key)
-        self._phrase = _build_levels(variants[0])
-        self._required_phrase = _build_levels(variants[-1])
-        self._words = [_build_levels(word) for word in variants[-1].split()]
+        required_key = strip_optional_words(key)
+        self._phrase = _build_levels(key)
+        self._required_phrase = _build_levels(required_key)
+        self._words = [_build_levels(word) for word in required_key.split()]
         self._word_shares = [len(word.key) / len(self._required_phrase.key) for word in self._words]
         self._field_scores: dict[str, list[float]] = {}
 
@@ -137,7 +142,7 @@ class QueryScorer:
 
     def _score_as_phrase(self, key: str) -> float:
         score = _score_phrase(self._phrase, key)
-        required_key = build_key_variants(key)[-1]
+        required_key = strip_honorifics(key)
         if required_key == key and self._required_phrase == self._phrase:
             return score
         return max(

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from manjira.catalogue.queries import fetch_albums, fetch_movies, fetch_songs
 from manjira.search import candidates, terms
 from manjira.search.candidates import Candidate, SearchIndex
-from manjira.search.phonetic_keys import build_key_variants, build_phonetic_key
+from manjira.search.phonetic_keys import build_phonetic_key, strip_optional_words
 from manjira.search.ranking import Ranking
 from manjira.search.schemas import SearchResults
 from manjira.search.scoring import QueryScorer
@@ -74,7 +74,7 @@ def _search_indexes(
 def _generate_lookups(db: Session, key: str) -> Iterator[tuple[_FetchCandidates, list[str]]]:
     """Yield each way to find candidates with its tsqueries, from the strictest to the loosest."""
     yield candidates.fetch_matches, terms.build_strict_queries(key)
-    words = build_key_variants(key)[-1].split()
+    words = strip_optional_words(key).split()
     if len(words) <= MAX_CORRECTED_WORD_COUNT:
         corrections = fetch_corrections(db, words)
         yield candidates.fetch_matches, terms.build_correction_queries(corrections)

@@ -7,7 +7,7 @@ Phonetic keys hold only letters, digits and spaces, so a lexeme needs no escapin
 from collections.abc import Iterable
 from enum import StrEnum
 
-from manjira.search.phonetic_keys import build_key_variants, build_skeleton
+from manjira.search.phonetic_keys import build_skeleton, strip_honorifics, strip_optional_words
 
 NGRAM_LENGTH = 4
 MAX_QUERY_NGRAM_COUNT = 12
@@ -46,9 +46,9 @@ def build_document_terms(
 
 def build_strict_queries(key: str) -> list[str]:
     """Return queries that require every word of `key`, the most specific first."""
-    variants = build_key_variants(key)
-    titles = [variant.replace(" ", "") for variant in variants]
-    words = variants[-1].split()
+    required_key = strip_optional_words(key)
+    words = required_key.split()
+    titles = {key.replace(" ", ""), "".join(words)}
     queries = [
         _join_any(_quote(Namespace.TITLE, titles)),
         _join_all(_quote(Namespace.TITLE_WORD, words)),
@@ -56,7 +56,7 @@ def build_strict_queries(key: str) -> list[str]:
         _join_all(
             [*_quote(Namespace.ANY_WORD, words[:-1]), _quote_prefix(Namespace.ANY_WORD, words[-1])]
         ),
-        _build_skeleton_query(variants[-1]),
+        _build_skeleton_query(required_key),
     ]
     return list(filter(None, queries))
 
@@ -109,8 +109,8 @@ def _list_ngrams(text: str) -> list[str]:
     return [text[start : start + NGRAM_LENGTH] for start in range(len(text) - NGRAM_LENGTH + 1)]
 
 
-def _expand_keys(keys: list[str]) -> list[str]:
-    return [variant for key in keys for variant in build_key_variants(key)]
+def _expand_keys(keys: list[str]) -> set[str]:
+    return {*keys, *map(strip_honorifics, keys)}
 
 
 def _add_namespace(namespace: Namespace, values: Iterable[str]) -> list[str]:

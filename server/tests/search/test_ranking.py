@@ -47,6 +47,13 @@ def test_title_match_precedes_deity_match(search_titles):
     assert search_titles("kanha") == ["Mero Kanha", "Madhurashtakam"]
 
 
+def test_generic_word_in_a_title_does_not_raise_it(search_titles):
+    create_test_song("Hanuman Bhajan")
+    create_test_song("Hanuman Chalisa", like_count=90)
+
+    assert search_titles("hanuman") == ["Hanuman Chalisa", "Hanuman Bhajan"]
+
+
 def test_two_letters_prefer_their_own_spelling(search_titles):
     create_test_song("Sai Aarti", like_count=90)
     create_test_song("शिव आरती")
