@@ -1,6 +1,7 @@
 """Selects the few documents that are worth scoring."""
 
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -13,7 +14,7 @@ MAX_MATCH_COUNT = 1000
 MAX_NGRAM_MATCH_COUNT = 600
 
 _COLUMNS = """
-    id, title_keys, opening_line_key, context_keys, title, native_title,
+    {segment_index}, id, title_keys, opening_line_key, context_keys, title, native_title,
     {is_active} AS is_active, {popularity} AS popularity
 """
 
@@ -57,6 +58,8 @@ _SELECT_BY_NGRAMS = """
 
 
 class Candidate(NamedTuple):
+    # The position, in its scope, of the segment that the candidate is from.
+    segment_index: int
     id: UUID
     title_keys: list[str]
     opening_line_key: str
@@ -68,53 +71,59 @@ class Candidate(NamedTuple):
 
 
 @dataclass(frozen=True)
-class SearchIndex:
-    select_matches: TextClause
-    select_by_ngrams: TextClause
+class Segment:
+    """One kind of item. The fields after `item_name` are SQL expressions over its row `items`."""
+
+    item_name: str
+    popularity: str = "like_count"
+    is_active: str = "true"
+    is_listed: str = "true"
 
 
-def _build_index(
-    item_name: str, *, popularity: str, is_active: str = "true", is_listed: str = "true"
-) -> SearchIndex:
-    """The keyword arguments are SQL expressions over the row `items`."""
-    fragments = {
-        "items": f"{item_name}s",
-        "documents": f"{item_name}_search_documents",
-        "columns": _COLUMNS.format(is_active=is_active, popularity=popularity),
-        "is_listed": is_listed,
-        "max_match_count": MAX_MATCH_COUNT,
-        "max_ngram_match_count": MAX_NGRAM_MATCH_COUNT,
-    }
-    return SearchIndex(
-        text(_SELECT_MATCHES.format_map(fragments)), text(_SELECT_BY_NGRAMS.format_map(fragments))
-    )
-
-
-def _build_listed_index(item_name: str) -> SearchIndex:
+def _build_listed_segment(item_name: str) -> Segment:
     # A scalar subquery is one index probe for each match; EXISTS may be planned as a scan of songs.
     has_active_song = f"""(
         SELECT true FROM songs WHERE {item_name}_id = items.id AND status = 'active' LIMIT 1
     )"""
-    return _build_index(item_name, popularity="like_count", is_listed=has_active_song)
+    return Segment(item_name, is_listed=has_active_song)
 
 
-SONGS = _build_index("song", popularity="like_count + rating_count", is_active="status = 'active'")
-ALBUMS = _build_index("album", popularity="like_count")
-MOVIES = _build_index("movie", popularity="like_count")
-LISTED_ALBUMS = _build_listed_index("album")
-LISTED_MOVIES = _build_listed_index("movie")
+SONGS = Segment("song", popularity="like_count + rating_count", is_active="status = 'active'")
+ALBUMS = Segment("album")
+MOVIES = Segment("movie")
+LISTED_ALBUMS = _build_listed_segment("album")
+LISTED_MOVIES = _build_listed_segment("movie")
+
+# The segments that one search covers, in one round trip for each lookup.
+Scope = tuple[Segment, ...]
 
 
-def fetch_matches(
-    db: Session, index: SearchIndex, queries: list[str], limit: int
-) -> list[Candidate]:
-    return _fetch_candidates(db, index.select_matches, queries, limit)
+def fetch_matches(db: Session, scope: Scope, queries: list[str], limit: int) -> list[Candidate]:
+    """Return each segment's most popular matches of the tsqueries, the earlier queries first."""
+    return _fetch_candidates(db, _build_statement(_SELECT_MATCHES, scope), queries, limit)
 
 
 def fetch_ngram_matches(
-    db: Session, index: SearchIndex, queries: list[str], limit: int
+    db: Session, scope: Scope, queries: list[str], limit: int
 ) -> list[Candidate]:
-    return _fetch_candidates(db, index.select_by_ngrams, queries, limit)
+    """Return each segment's documents that match the most, and the rarest, of the tsqueries."""
+    return _fetch_candidates(db, _build_statement(_SELECT_BY_NGRAMS, scope), queries, limit)
+
+
+@cache
+def _build_statement(template: str, scope: Scope) -> TextClause:
+    selects = (
+        template.format(
+            items=f"{segment.item_name}s",
+            documents=f"{segment.item_name}_search_documents",
+            columns=_COLUMNS.format(segment_index=segment_index, **asdict(segment)),
+            is_listed=segment.is_listed,
+            max_match_count=MAX_MATCH_COUNT,
+            max_ngram_match_count=MAX_NGRAM_MATCH_COUNT,
+        )
+        for segment_index, segment in enumerate(scope)
+    )
+    return text(" UNION ALL ".join(f"({each})" for each in selects))
 
 
 def _fetch_candidates(

@@ -5,9 +5,9 @@ from sqlalchemy.orm import Session
 
 from manjira.catalogue.queries import fetch_albums, fetch_movies, fetch_songs
 from manjira.search import candidates, terms
-from manjira.search.candidates import Candidate, SearchIndex
+from manjira.search.candidates import Candidate, Scope
 from manjira.search.phonetic_keys import build_phonetic_key, strip_optional_words
-from manjira.search.ranking import Ranking
+from manjira.search.ranking import Match, rank_candidates
 from manjira.search.schemas import SearchResults
 from manjira.search.scoring import QueryScorer
 from manjira.search.vocabulary import fetch_corrections
@@ -22,13 +22,13 @@ CONFIDENT_SCORE = 84
 MAX_SCORE_GAP = 20
 MAX_CORRECTED_WORD_COUNT = 3
 
-_FetchCandidates = Callable[[Session, SearchIndex, list[str], int], list[Candidate]]
+_FetchCandidates = Callable[[Session, Scope, list[str], int], list[Candidate]]
 
 
 def search_catalogue(db: Session, query: str) -> SearchResults:
     """Search as a listener, who sees no album or movie without an active song."""
-    indexes = [candidates.SONGS, candidates.LISTED_ALBUMS, candidates.LISTED_MOVIES]
-    song_ids, album_ids, movie_ids = _search_indexes(db, indexes, query, RESULT_LIMIT)
+    scope = (candidates.SONGS, candidates.LISTED_ALBUMS, candidates.LISTED_MOVIES)
+    song_ids, album_ids, movie_ids = _search_scope(db, scope, query, RESULT_LIMIT)
     return SearchResults(
         songs=fetch_songs(db, song_ids),
         albums=fetch_albums(db, album_ids),
@@ -37,38 +37,43 @@ def search_catalogue(db: Session, query: str) -> SearchResults:
 
 
 def search_song_ids(db: Session, query: str, limit: int) -> list[UUID]:
-    return _search_indexes(db, [candidates.SONGS], query, limit)[0]
+    return _search_scope(db, (candidates.SONGS,), query, limit)[0]
 
 
 def search_album_ids(db: Session, query: str, limit: int) -> list[UUID]:
     """Include albums without an active song."""
-    return _search_indexes(db, [candidates.ALBUMS], query, limit)[0]
+    return _search_scope(db, (candidates.ALBUMS,), query, limit)[0]
 
 
 def search_movie_ids(db: Session, query: str, limit: int) -> list[UUID]:
     """Include movies without an active song."""
-    return _search_indexes(db, [candidates.MOVIES], query, limit)[0]
+    return _search_scope(db, (candidates.MOVIES,), query, limit)[0]
 
 
-def _search_indexes(
-    db: Session, indexes: list[SearchIndex], query: str, limit: int
-) -> list[list[UUID]]:
+def _search_scope(db: Session, scope: Scope, query: str, limit: int) -> list[list[UUID]]:
+    """Return the ids found in each segment of `scope`, best first."""
     key = build_phonetic_key(query)
     if not key:
-        return [[] for _ in indexes]
+        return [[] for _ in scope]
     scorer = QueryScorer(key)
-    rankings = [Ranking(scorer) for _ in indexes]
+    matches: dict[tuple[int, UUID], Match] = {}
 
     best_score = 0.0
     for fetch_candidates, queries in _generate_lookups(db, key):
-        for index, ranking in zip(indexes, rankings, strict=True):
-            ranking.add_candidates(fetch_candidates(db, index, queries, limit))
-        best_score = max(ranking.get_best_score() for ranking in rankings)
+        for candidate in fetch_candidates(db, scope, queries, limit):
+            item_key = (candidate.segment_index, candidate.id)
+            if item_key not in matches:
+                matches[item_key] = Match(candidate, scorer.score_candidate(candidate))
+        best_score = max((match.score for match in matches.values()), default=0)
         if best_score >= CONFIDENT_SCORE:
             break
 
     min_score = max(_get_min_score(key), best_score - MAX_SCORE_GAP)
-    return [ranking.list_ids(query, min_score)[:limit] for ranking in rankings]
+    ranked = rank_candidates(query, [each for each in matches.values() if each.score >= min_score])
+    return [
+        [candidate.id for candidate in ranked if candidate.segment_index == segment_index][:limit]
+        for segment_index in range(len(scope))
+    ]
 
 
 def _generate_lookups(db: Session, key: str) -> Iterator[tuple[_FetchCandidates, list[str]]]:
