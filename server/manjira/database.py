@@ -4,11 +4,12 @@ A connection is held only inside a `with` block that runs on one thread. A respo
 never sent before its commit, and no request waits for a thread while it holds a connection.
 """
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from functools import cache
+from typing import Any
 
-from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy import Engine, Executable, create_engine, make_url
 from sqlalchemy.orm import Session
 
 from manjira.config import get_settings
@@ -52,3 +53,15 @@ def open_transaction() -> Iterator[Session]:
 def open_reader() -> Session:
     """Return a session for SELECT statements only, to be used as a context manager."""
     return Session(get_reader_engine(), autoflush=False)
+
+
+def fetch_rows(
+    db: Session, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> list[dict[str, Any]]:
+    """Return plain dicts, which pydantic validates much faster than Row objects.
+
+    The statement skips the ORM, so pending ORM changes are not flushed first.
+    """
+    result = db.connection().execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

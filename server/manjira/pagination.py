@@ -8,9 +8,10 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Label, RowMapping, Select, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import Label, Select, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.orm import Session
 
+from manjira.database import fetch_rows
 from manjira.errors import InvalidInputError
 
 _CURSOR_VALUE_TYPES: dict[type, Any] = {
@@ -62,14 +63,14 @@ class KeysetQuery:
         if page.cursor is not None:
             statement = self._later_page
             parameters |= self._decode_cursor(page.cursor)
-        rows = db.execute(statement, {**parameters, "row_limit": page.limit + 1}).mappings().all()
+        rows = fetch_rows(db, statement, {**parameters, "row_limit": page.limit + 1})
         has_more = len(rows) > page.limit
         return {
             "items": rows[: page.limit],
             "next_cursor": self._encode_cursor(rows[page.limit - 1]) if has_more else None,
         }
 
-    def _encode_cursor(self, row: RowMapping) -> str:
+    def _encode_cursor(self, row: dict[str, Any]) -> str:
         values = tuple(row[name] for name in self._key_names)
         return urlsafe_b64encode(self._cursor_adapter.dump_json(values)).decode()
 

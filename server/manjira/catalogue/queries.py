@@ -25,6 +25,7 @@ from sqlalchemy.orm import Session
 
 from manjira.catalogue import schemas
 from manjira.catalogue.models import Album, CatalogueItem, Deity, Movie, Song, SongStatus
+from manjira.database import fetch_rows
 
 ItemT = TypeVar("ItemT", bound=schemas.CatalogueItem)
 AnySelect = Select[*tuple[Any, ...]]
@@ -112,5 +113,5 @@ def _fetch_in_order(
     """Return the items in the order of `ids`, leaving out those that do not exist."""
     if not ids:
         return []
-    rows = {row["id"]: row for row in db.execute(statement, {"ids": list(ids)}).mappings()}
+    rows = {row["id"]: row for row in fetch_rows(db, statement, {"ids": list(ids)})}
     return [schema.model_validate(rows[item_id]) for item_id in ids if item_id in rows]

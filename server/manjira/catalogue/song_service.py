@@ -11,6 +11,7 @@ from manjira.catalogue import schemas
 from manjira.catalogue.lyrics import parse_lyrics
 from manjira.catalogue.models import MIN_TOP_RATED_RATING_COUNT, Song, Video
 from manjira.catalogue.queries import IS_ACTIVE_SONG, SELECT_SONGS, AnySelect, fetch_songs
+from manjira.database import fetch_rows
 from manjira.errors import NotFoundError
 from manjira.pagination import KeysetQuery, PageRequest
 from manjira.schemas import Page
@@ -36,7 +37,7 @@ def list_newest_songs(
 
 def list_top_rated_songs(db: Session, limit: int, language: str | None) -> Page[schemas.Song]:
     statement = _build_top_rated_statement(has_language=language is not None)
-    rows = db.execute(statement, {"row_limit": limit, "language": language}).mappings().all()
+    rows = fetch_rows(db, statement, {"row_limit": limit, "language": language})
     return Page[schemas.Song].model_validate({"items": rows, "next_cursor": None})
 
 
