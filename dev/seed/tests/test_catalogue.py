@@ -1,3 +1,4 @@
+# ruff: noqa: ANN
 import unicodedata
 from collections import Counter
 from datetime import UTC, datetime

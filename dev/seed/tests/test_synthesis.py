@@ -1,3 +1,4 @@
+# ruff: noqa: ANN
 import numpy as np
 import pytest
 
