@@ -61,6 +61,22 @@ test('a lost acknowledgement neither repeats a change nor conflicts', async () =
   expect(getToastMessages(device)).toEqual([]);
 });
 
+test('a fetch from before an acknowledgement does not undo the change', async () => {
+  const releaseResponses = holdResponses(fakeApi, 'GET', '/me/favourites');
+  device.platform.appState.setActive(true);
+  await jest.advanceTimersByTimeAsync(0);
+  // The held second change keeps the replay, and so its closing refetch, from finishing.
+  holdResponses(fakeApi, 'PATCH', PLAYLIST_PATH);
+  library.toggleFavourite(songs[0]);
+  library.renamePlaylist(playlist.id, 'Kirtan');
+  await waitFor(() => expect(getChanges(device)).toHaveLength(1));
+
+  releaseResponses();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(library.store.getState().favourites).toEqual([songs[0]]);
+});
+
 test('a kill during replay loses and repeats nothing', async () => {
   const releaseResponses = holdResponses(fakeApi, 'PATCH', PLAYLIST_PATH);
   library.renamePlaylist(playlist.id, 'Kirtan');
@@ -88,6 +104,16 @@ test('an offline relaunch shows a change that was acknowledged but never refetch
   const relaunched = relaunchServices(device, { network });
 
   expect(getShownSongs(relaunched, playlist.id)).toEqual(songs.slice(1, 3));
+});
+
+test('an acknowledged rating invalidates Top Rated', async () => {
+  const queryKey = ['catalogue', 'topRatedSongs', null, 50];
+  device.queryClient.setQueryData(queryKey, []);
+
+  library.rateSong(songs[0], 5);
+  await waitForSync(device);
+
+  expect(device.queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });
 
 test('a rejected change is dropped alone, with a message', async () => {

@@ -89,7 +89,10 @@ export function createLibraryCache({
     },
 
     ensureLoaded: resource =>
-      queryClient.ensureQueryData(buildQueryOptions(userId, resource)),
+      queryClient.query({
+        ...buildQueryOptions(userId, resource),
+        staleTime: 'static',
+      }),
 
     /** Cancels the fetches that could overwrite `change` with data from before it. */
     cancelFetches: change =>
@@ -123,9 +126,10 @@ export function createLibraryCache({
     /** Refetches a playlist's songs if they are cached and were invalidated off screen. */
     refreshPlaylist(playlistId) {
       if (read('playlists', playlistId)) {
-        queryClient.prefetchQuery(
-          buildQueryOptions(userId, 'playlists', playlistId),
-        );
+        // After a failure the query stays stale, so its screen fetches it again.
+        queryClient
+          .query(buildQueryOptions(userId, 'playlists', playlistId))
+          .catch(() => {});
       }
     },
   };

@@ -12,6 +12,7 @@ export function createOutboxReplayer({
   outbox,
   cache,
   api,
+  queryClient,
   toasts,
   networkStore,
 }) {
@@ -74,6 +75,11 @@ export function createOutboxReplayer({
     const playlistIds = new Set(
       changes.flatMap(change => change.payload.playlistId ?? []),
     );
+    if (resources.has('ratings')) {
+      queryClient.invalidateQueries({
+        queryKey: ['catalogue', 'topRatedSongs'],
+      });
+    }
     await Promise.all([...resources].map(cache.refreshResource));
     playlistIds.forEach(cache.refreshPlaylist);
   }

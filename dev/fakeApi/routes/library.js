@@ -58,7 +58,11 @@ function rateSong({ state, library, params: { songId }, body }) {
 }
 
 function setReaction({ state, library, params, body, query }) {
-  const { value = null, previousValue } = body ?? query;
+  const value = body?.value ?? null;
+  // A query string cannot carry null.
+  const previousValue = body
+    ? body.previousValue
+    : (query.previousValue ?? undefined);
   const target = findTarget(state, params.targetType, params.targetId);
   const key = `${params.targetType}/${params.targetId}`;
   const storedValue = library.reactions[key] ?? null;
