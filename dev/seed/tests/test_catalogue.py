@@ -1,4 +1,4 @@
-# ruff: noqa: ANN
+# ruff: noqa: ANN001, ANN201
 import unicodedata
 from collections import Counter
 from datetime import UTC, datetime
