@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from manjira.catalogue import schemas as catalogue_schemas
@@ -18,15 +18,6 @@ from manjira.schemas import Page
 MAX_COVER_ARTWORK_COUNT = 4
 COVER_SONG_COUNT = 20
 
-_TOTALS = (
-    select(
-        func.count().label("song_count"),
-        func.coalesce(func.sum(Song.duration_sec), 0).label("duration_sec"),
-    )
-    .join_from(PlaylistItem, Song)
-    .where(PlaylistItem.playlist_id == Playlist.id)
-    .lateral()
-)
 _COVER_ITEMS = (
     select(PlaylistItem.song_id, PlaylistItem.position)
     .where(PlaylistItem.playlist_id == Playlist.id)
@@ -44,6 +35,7 @@ _COVER_URLS = (
     .group_by(SONG_ARTWORK_HASH)
     .order_by(func.min(_COVER_ITEMS.c.position))
     .limit(MAX_COVER_ARTWORK_COUNT)
+    .correlate(Playlist)
     .scalar_subquery()
 )
 _SELECT_SUMMARIES = (
@@ -53,12 +45,14 @@ _SELECT_SUMMARIES = (
         Playlist.version,
         Playlist.created_at,
         Playlist.updated_at,
-        _TOTALS.c.song_count,
-        _TOTALS.c.duration_sec,
+        func.count(Song.id).label("song_count"),
+        func.coalesce(func.sum(Song.duration_sec), 0).label("duration_sec"),
         func.array(_COVER_URLS).label("artwork_urls"),
     )
-    .join_from(Playlist, _TOTALS, true())
+    .outerjoin_from(Playlist, PlaylistItem)
+    .outerjoin(Song)
     .where(Playlist.user_id == bindparam("user_id"))
+    .group_by(Playlist.id)
 )
 _SELECT_SUMMARY = _SELECT_SUMMARIES.where(Playlist.id == bindparam("playlist_id"))
 _SELECT_PLAYLIST_SONGS = (

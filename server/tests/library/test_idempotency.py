@@ -2,9 +2,8 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from manjira.library import writes
+from manjira.library import tasks, writes
 from manjira.library.models import IdempotencyRecord, Playlist
-from manjira.library.tasks import prune_idempotency_records
 from manjira.worker import celery_app
 from tests.support.factories import count_rows, create_test_listener, fetch_row, insert_row
 from tests.support.library import (
@@ -75,10 +74,10 @@ def test_keys_are_scoped_to_their_user(api):
 
 
 def test_change_rolls_back_if_its_record_cannot_be_saved(api, monkeypatch):
-    def fail_to_build_record(*_):
+    def fail_to_save_record(*_):
         raise RuntimeError("record not saved")
 
-    monkeypatch.setattr(writes.LibraryWrite, "_save_record", fail_to_build_record)
+    monkeypatch.setattr(writes.LibraryWrite, "_save_record", fail_to_save_record)
 
     with pytest.raises(RuntimeError, match="record not saved"):
         api.post("/me/playlists", json={"name": "Aarti"}, headers=KEY_HEADER)
@@ -96,7 +95,7 @@ def test_pruning_removes_only_expired_records(listener):
             )
         )
 
-    prune_idempotency_records()
+    tasks.prune_idempotency_records()
 
     assert fetch_row(IdempotencyRecord, (listener.id, "expired")) is None
     assert fetch_row(IdempotencyRecord, (listener.id, "current")) is not None
@@ -107,4 +106,4 @@ def test_pruning_is_scheduled():
 
     scheduled_tasks = [entry["task"] for entry in celery_app.conf.beat_schedule.values()]
 
-    assert prune_idempotency_records.name in scheduled_tasks
+    assert tasks.prune_idempotency_records.name in scheduled_tasks
