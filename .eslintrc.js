@@ -25,7 +25,8 @@ const DEV_PATTERN = {
   message: 'Release code must not import development code.',
 };
 
-function buildImportRule(forbiddenDirectories) {
+/** `sourceRoot` is the relative path from the linted files to src/. */
+function buildImportRule(sourceRoot, forbiddenDirectories) {
   return [
     'error',
     {
@@ -41,10 +42,9 @@ function buildImportRule(forbiddenDirectories) {
         DEV_PATTERN,
         {
           group: [
-            ...['platform', ...forbiddenDirectories].flatMap(directory => [
-              `../${directory}/*`,
-              `../../${directory}/*`,
-            ]),
+            ...['platform', ...forbiddenDirectories].map(
+              directory => `${sourceRoot}/${directory}/*`,
+            ),
             '!**/navigation/navigationRef',
           ],
           message:
@@ -53,6 +53,19 @@ function buildImportRule(forbiddenDirectories) {
       ],
     },
   ];
+}
+
+function buildLayerOverrides(directories, layerIndex) {
+  const higherDirectories = LAYERS.slice(0, layerIndex).flat();
+  return [
+    ['*', '..'],
+    ['*/*', '../..'],
+  ].map(([filePattern, sourceRoot]) => ({
+    files: directories.map(directory => `src/${directory}/${filePattern}`),
+    rules: {
+      'no-restricted-imports': buildImportRule(sourceRoot, higherDirectories),
+    },
+  }));
 }
 
 module.exports = {
@@ -73,18 +86,11 @@ module.exports = {
     {
       files: ['src/**'],
       rules: {
-        'no-restricted-imports': buildImportRule([]),
+        'no-restricted-imports': buildImportRule('.', []),
         'no-restricted-globals': ['error', 'document', 'window', 'navigator'],
       },
     },
-    ...LAYERS.map((directories, layerIndex) => ({
-      files: directories.map(directory => `src/${directory}/**`),
-      rules: {
-        'no-restricted-imports': buildImportRule(
-          LAYERS.slice(0, layerIndex).flat(),
-        ),
-      },
-    })),
+    ...LAYERS.flatMap(buildLayerOverrides),
     {
       files: ['index.js', 'src/platform/**'],
       rules: {

@@ -1,12 +1,31 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+// No bundle imports from these, and without Watchman Metro exits when a directory vanishes
+// just as it starts to watch it, which test runs and builds cause.
+const UNWATCHED_DIRECTORIES = [
+  '.mypy_cache',
+  '.ruff_cache',
+  'coverage',
+  'dev/.data',
+  'dist',
+  'playwright-report',
+  'screenshots',
+  'server',
+  'test-results',
+];
 
-// The virtual environment and the generated media hold many thousands of files that no bundle imports.
+function buildDirectoryPattern(directory) {
+  const escapedPath = path
+    .join(__dirname, directory)
+    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return new RegExp(`^${escapedPath}($|[\\\\/])`);
+}
+
+const config = getDefaultConfig(__dirname);
 config.resolver.blockList = [
   ...config.resolver.blockList,
-  /[\\/]server[\\/]\.venv[\\/]/,
-  /[\\/]dev[\\/]\.data[\\/]/,
+  ...UNWATCHED_DIRECTORIES.map(buildDirectoryPattern),
 ];
 
 module.exports = config;
