@@ -16,7 +16,10 @@ import { useServices } from '../hooks/useServices';
 import { libraryStrings as strings } from '../strings/library';
 import { ListMusic, Plus } from '../theme/icons';
 
-const renderPlaylist = ({ item }) => <EditablePlaylistRow playlist={item} />;
+// The key resets a swiped row when the list recycles it for another playlist.
+const renderPlaylist = ({ item }) => (
+  <EditablePlaylistRow key={item.id} playlist={item} />
+);
 
 export function LibraryScreen() {
   const { overlays } = useServices();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -17,6 +18,8 @@ export function EditablePlaylistRow({ playlist }) {
   const navigation = useNavigation();
   const { overlays } = useServices();
   const actions = usePlaylistActions(playlist);
+  // A press on a swiped row only closes it.
+  const [isSwiped, setIsSwiped] = useState(false);
   const openActions = () => overlays.open('playlistActions', { playlist });
 
   const renderActions = (progress, translationX, swipeable) => (
@@ -33,15 +36,16 @@ export function EditablePlaylistRow({ playlist }) {
   );
 
   return (
-    // The key closes an open row when the list recycles it for another playlist.
     <ReanimatedSwipeable
-      key={playlist.id}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       overshootRight={false}
       renderRightActions={renderActions}
     >
       <View style={styles.row}>
         <PlaylistRow
           playlist={playlist}
+          disabled={isSwiped}
           onPress={() => navigation.navigate('Playlist', { id: playlist.id })}
           onLongPress={openActions}
           style={styles.playlist}
