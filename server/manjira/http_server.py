@@ -11,6 +11,8 @@ from uvicorn.config import LOGGING_CONFIG
 KEEP_ALIVE_TIMEOUT_SEC = 75
 # Open audio streams would otherwise delay a restart until their songs end.
 SHUTDOWN_TIMEOUT_SEC = 5
+# The only message that a client sends holds its access token.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
 class QueryStringFilter(logging.Filter):
@@ -42,5 +44,6 @@ def run_http_server(app_factory_path: str, **uvicorn_options: Any) -> None:  # n
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SEC,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         **uvicorn_options,
     )
