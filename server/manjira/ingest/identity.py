@@ -21,7 +21,7 @@ def get_source_path(song: PreparedSong) -> str | None:
 
 @dataclass(frozen=True, slots=True)
 class MatchedSong:
-    """A prepared song with its catalogue row and identity, which are unsaved if it is new."""
+    """A prepared song with its catalogue row and identity. A new song's row has only an id."""
 
     prepared: PreparedSong
     song: Song

@@ -24,6 +24,8 @@ from manjira.ingest.writer import SongWriter
 BATCH_SIZE = 1000
 # While audio is being encoded, finished songs are committed this often.
 COMMIT_INTERVAL_SEC = 2
+# One unknown deity or damaged cover would otherwise be reported for thousands of songs.
+MAX_WARNING_REPEAT_COUNT = 5
 
 
 @dataclass
@@ -46,7 +48,7 @@ def import_source(
     media_loader = MediaLoader(known_files, is_dry_run=is_dry_run)
     writer = SongWriter()
     batch: list[PreparedSong] = []
-    warning_texts: set[str] = set()
+    warning_counts = Counter[str]()
 
     def write_batch() -> None:
         with open_transaction() as db:
@@ -58,9 +60,8 @@ def import_source(
         for result in results:
             report.outcome_counts[result.outcome] += 1
             for text in result.warnings:
-                # One unknown deity or damaged cover would otherwise repeat for each of its songs.
-                if text not in warning_texts or result.outcome is ImportOutcome.DUPLICATE:
-                    warning_texts.add(text)
+                warning_counts[text] += 1
+                if warning_counts[text] <= MAX_WARNING_REPEAT_COUNT:
                     report.warnings.append(ItemMessage(result.label, text))
         on_progress(report)
 

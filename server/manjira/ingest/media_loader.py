@@ -30,8 +30,9 @@ class FileState(NamedTuple):
 @dataclass(frozen=True, slots=True)
 class LoadedTags:
     values: dict[str, str]
-    cover_hash: str | None = None
-    cover_error: str | None = None
+    header_duration_sec: float
+    cover_hash: str | None
+    cover_error: str | None
 
 
 class _Memo(Generic[Value]):
@@ -89,12 +90,13 @@ class MediaLoader:
 
     def _read_tags(self, path: Path) -> LoadedTags:
         tags = read_tags(path)
-        if not tags.cover_bytes:
-            return LoadedTags(tags.values)
-        try:
-            return LoadedTags(tags.values, cover_hash=self._store_artwork(tags.cover_bytes))
-        except InvalidItemError as error:
-            return LoadedTags(tags.values, cover_error=str(error))
+        cover_hash = cover_error = None
+        if tags.cover_bytes:
+            try:
+                cover_hash = self._store_artwork(tags.cover_bytes)
+            except InvalidItemError as error:
+                cover_error = str(error)
+        return LoadedTags(tags.values, tags.header_duration_sec, cover_hash, cover_error)
 
     def _store_artwork(self, image_bytes: bytes) -> str:
         process_image = probe_artwork if self._is_dry_run else store_artwork

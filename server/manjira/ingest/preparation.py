@@ -17,6 +17,7 @@ from manjira.media.errors import InvalidMediaError
 _ALBUM_FIELDS = ("year", "disc", "track")
 # A blank cell in these columns defers to the tags; in any other it clears the field.
 _UNCLEARABLE_FIELDS = ("language", "lyrics")
+_DURATION_TOLERANCE_SEC = 5
 _MAX_LYRICS_BYTES = 4 * MAX_LYRICS_LENGTH
 
 
@@ -78,13 +79,19 @@ def _prepare_song(
     else:
         artwork_hash = tags.cover_hash or cover_hash
         if tags.cover_error:
-            warnings.append(f"the cover in {item.audio_path.name} is ignored: {tags.cover_error}")
+            warnings.append(f"the embedded cover is ignored: {tags.cover_error}")
 
+    file_state = media_loader.load_audio(item.audio_path)
+    if tags.header_duration_sec - file_state.duration_sec > _DURATION_TOLERANCE_SEC:
+        warnings.append(
+            f"the file may be incomplete: it holds {file_state.duration_sec} of the "
+            f"{tags.header_duration_sec:.0f} seconds that its header states"
+        )
     return PreparedSong(
         item=item,
         values=values,
         name_key=build_name_key(values.get("album") or "", values["title"]),
-        file_state=media_loader.load_audio(item.audio_path),
+        file_state=file_state,
         artwork_hash=artwork_hash,
         album_artwork_hash=cover_hash or artwork_hash,
         warnings=warnings,

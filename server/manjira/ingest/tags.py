@@ -45,6 +45,7 @@ _RawTags = dict[str, list[str]]
 class AudioTags:
     values: dict[str, str]
     cover_bytes: bytes | None
+    header_duration_sec: float
 
 
 def read_tags(path: Path) -> AudioTags:
@@ -66,7 +67,7 @@ def read_tags(path: Path) -> AudioTags:
         raw_tags, cover_bytes = _read_vorbis_comments(audio_file)
     if isinstance(audio_file, WAVE):
         raw_tags |= {key.lower(): [value] for key, value in read_riff_info(path).items()}
-    return AudioTags(_select_values(raw_tags), cover_bytes)
+    return AudioTags(_select_values(raw_tags), cover_bytes, audio_file.info.length)
 
 
 def _select_values(raw_tags: _RawTags) -> dict[str, str]:

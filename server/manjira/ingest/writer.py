@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, insert, select
 from sqlalchemy.orm import Session
 
 from manjira.catalogue.audio_versions import replace_song_audio
-from manjira.catalogue.models import Deity
+from manjira.catalogue.models import Deity, Song
 from manjira.ingest.catalogue_values import apply_values
 from manjira.ingest.fields import fold_name
 from manjira.ingest.grouping import ALBUMS, MOVIES, CollectionResolver
@@ -16,6 +16,7 @@ from manjira.ingest.identity import MatchedSong, SongMatcher, get_source_path
 from manjira.ingest.models import ImportOutcome
 from manjira.ingest.preparation import PreparedSong
 from manjira.search.indexing import reindex_songs
+from manjira.search.sort_keys import build_sort_key
 
 AUDIO_COLUMN_NAME = "audio_hash"
 
@@ -29,6 +30,10 @@ _SONG_COLUMNS_BY_FIELD = {
     "track": "track_number",
     "lyrics": "lyrics",
 }
+_IMPORTED_COLUMN_NAMES = (
+    *_SONG_COLUMNS_BY_FIELD.values(),
+    *("album_id", "movie_id", "deity_id", "artwork_hash"),
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -71,6 +76,7 @@ class SongWriter:
             for resolver in self._resolvers
         }
         affected_ids: dict[str, set[UUID | None]] = {name: set() for name in collection_ids}
+        new_rows = []
         changed_song_ids = []
         results = []
         for match in matches:
@@ -84,13 +90,19 @@ class SongWriter:
                     getattr(song, column_name),
                     ids_by_song_id.get(song.id),
                 }
-            outcome = _write_song(db, match, values)
+            if match.is_new:
+                new_rows.append(_build_new_row(match, values))
+                outcome = ImportOutcome.ADDED
+            else:
+                outcome = _update_song(db, match, values)
+            _update_identity(match)
             if outcome is not ImportOutcome.UNCHANGED:
                 changed_song_ids.append(song.id)
             results.append(WriteResult(match.prepared.item.label, outcome, song.id, warnings))
 
-        db.add_all(match.song for match in matches)
-        db.flush()
+        if new_rows:
+            # A plain INSERT is much faster than the unit of work, which fetches generated columns.
+            db.connection().execute(insert(Song), new_rows)
         db.add_all(match.record for match in matches)
         db.flush()
         if changed_song_ids:
@@ -100,24 +112,34 @@ class SongWriter:
         return results
 
 
-def _write_song(db: Session, match: MatchedSong, values: dict[str, object]) -> ImportOutcome:
-    song, record, prepared = match.song, match.record, match.prepared
-    audio = prepared.file_state
-    has_new_audio = song.audio_hash != audio.audio_hash and (
-        AUDIO_COLUMN_NAME not in song.edited_fields
+def _build_new_row(match: MatchedSong, values: dict[str, object]) -> dict[str, object]:
+    audio = match.prepared.file_state
+    return {
+        **dict.fromkeys(_IMPORTED_COLUMN_NAMES),
+        **values,
+        "id": match.song.id,
+        "sort_key": build_sort_key(match.prepared.values["title"]),
+        "audio_hash": audio.audio_hash,
+        "duration_sec": audio.duration_sec,
+    }
+
+
+def _update_song(db: Session, match: MatchedSong, values: dict[str, object]) -> ImportOutcome:
+    song, audio = match.song, match.prepared.file_state
+    has_new_audio = (
+        song.audio_hash != audio.audio_hash and AUDIO_COLUMN_NAME not in song.edited_fields
     )
-    if match.is_new:
-        song.audio_hash, song.duration_sec = audio.audio_hash, audio.duration_sec
-    elif has_new_audio:
+    if has_new_audio:
         replace_song_audio(db, song.id, audio.audio_hash, audio.duration_sec)
     has_new_values = apply_values(song, values)
+    return ImportOutcome.UPDATED if has_new_audio or has_new_values else ImportOutcome.UNCHANGED
 
-    record.name_key, record.audio_hash = prepared.name_key, audio.audio_hash
+
+def _update_identity(match: MatchedSong) -> None:
+    record, prepared = match.record, match.prepared
+    record.name_key, record.audio_hash = prepared.name_key, prepared.file_state.audio_hash
     record.external_id = prepared.item.external_id or record.external_id
     record.source_path = get_source_path(prepared) or record.source_path
-    if match.is_new:
-        return ImportOutcome.ADDED
-    return ImportOutcome.UPDATED if has_new_audio or has_new_values else ImportOutcome.UNCHANGED
 
 
 def _build_song_values(

@@ -155,14 +155,23 @@ def test_cover_file_serves_the_album_and_its_discs(tmp_path):
     assert fetch_one().artwork_hash == fetch_one(Album).artwork_hash == expected_hash
 
 
-def test_damaged_cover_is_one_warning(tmp_path):
-    write_audio(tmp_path / "a.mp3")
-    write_audio(tmp_path / "b.mp3")
+def test_incomplete_file_is_a_warning(tmp_path):
+    path = generate_audio(tmp_path / "a.mp3", source="sine=duration=20")
+    os.truncate(path, path.stat().st_size // 4)
+
+    [warning] = import_directory(tmp_path).warnings
+
+    assert "holds 5 of the 20 seconds" in warning.text
+
+
+def test_damaged_cover_warns_a_limited_number_of_times(tmp_path):
+    for name in "abcdefg":
+        write_audio(tmp_path / f"{name}.mp3")
     (tmp_path / "cover.jpg").write_bytes(b"damaged")
 
     report = import_directory(tmp_path)
 
-    assert (report.outcome_counts, len(report.warnings)) == ({"added": 2}, 1)
+    assert (report.outcome_counts, len(report.warnings)) == ({"added": 7}, 5)
 
 
 def test_lrc_beside_the_audio_is_preferred_to_txt(tmp_path):
