@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
 import { Artwork } from '../components/ui/Artwork';
 import { Sheet } from '../components/ui/Sheet';
 import { SheetAction } from '../components/ui/SheetAction';
@@ -25,6 +28,9 @@ export function SongActionsSheet({ song, extraActions = [], onClose }) {
   const { isFavourite, toggleFavourite } = useFavourite(song);
   const shareSong = useShareSong();
   const isPlayable = isSongPlayable(song);
+
+  // Opened from search results, the sheet would be behind the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const actions = [
     isPlayable && {

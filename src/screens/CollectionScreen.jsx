@@ -60,6 +60,7 @@ export function CollectionScreen({ route }) {
           <PlayAllButton
             songs={selectedSongs}
             sourceTitle={collection.title}
+            icon={null}
             label={strings.playSelected(selectedSongs.length)}
           />
         )

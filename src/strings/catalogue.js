@@ -50,6 +50,8 @@ export const catalogueStrings = {
   topRated: {
     title: 'Top rated',
     ratingCount: formatRatingCount,
+    ratingSummary: (average, count) =>
+      `${average} stars · ${formatRatingCount(count)}`,
     ratingLabel: (average, count) =>
       `rated ${average} out of 5, ${formatRatingCount(count)}`,
     emptyTitle: 'No top rated songs yet',

@@ -17,7 +17,7 @@ export const commonStrings = {
     LibraryTab: 'Library',
   },
   errorTitle: "Couldn't load this",
-  errorMessage: 'The connection may be weak. Please try again.',
+  errorMessage: 'The connection may be weak.',
   loadMoreFailed: "Couldn't load more.",
   loadMoreOffline: "More will appear when you're back online.",
   offlineTitle: 'No connection',

@@ -61,3 +61,27 @@ test('does not render again on a progress tick', async () => {
   expect(playback.progressStore.getState().positionSec).toBe(30);
   expect(onRender).not.toHaveBeenCalled();
 });
+
+test('offers the song actions to screen readers when it has no menu button', async () => {
+  renderWithServices(<SongRow song={song} trailing={null} />);
+
+  fireEvent(getRow(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'openMenu' },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Add to queue' }),
+  ).toBeOnTheScreen();
+});
+
+test('opens the song actions from a withdrawn row that has no menu button', async () => {
+  renderWithServices(
+    <SongRow song={{ ...song, status: 'withdrawn' }} trailing={null} />,
+  );
+
+  fireEvent.press(getRow());
+
+  expect(
+    await screen.findByRole('heading', { name: song.title }),
+  ).toBeOnTheScreen();
+});

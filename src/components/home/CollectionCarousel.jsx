@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
@@ -34,7 +34,8 @@ function configurePanGesture(gesture) {
 }
 
 // The carousel exposes only its current page to screen readers, which change the page with the two buttons.
-function CarouselPages({ pages }) {
+function CarouselPages({ entries }) {
+  const pages = useMemo(() => splitIntoPages(entries), [entries]);
   const { width, fontScale } = useWindowDimensions();
   const carouselRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
@@ -42,9 +43,9 @@ function CarouselPages({ pages }) {
   const cardWidth = pageWidth / CARDS_PER_PAGE - spacing.md;
   const height = cardWidth + spacing.sm + CARD_TEXT_HEIGHT * fontScale;
 
-  const renderPage = ({ item: entries }) => (
+  const renderPage = ({ item: page }) => (
     <View style={styles.page}>
-      {entries.map(({ kind, collection }) => (
+      {page.map(({ kind, collection }) => (
         <CollectionCard
           key={collection.id}
           kind={kind}
@@ -103,11 +104,7 @@ export function CollectionCarousel({ query }) {
       />
     );
   }
-  return (
-    query.data.length > 0 && (
-      <CarouselPages pages={splitIntoPages(query.data)} />
-    )
-  );
+  return query.data.length > 0 && <CarouselPages entries={query.data} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Artwork } from '../ui/Artwork';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { FeaturedBackground } from './FeaturedBackground';
 
 const strings = catalogueStrings.home;
@@ -22,6 +23,7 @@ export function FeaturedCard({
   date,
 }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const occasion = strings.featuredOccasion(
     festivalName ?? strings.weekdays[date.getDay()],
   );
@@ -56,12 +58,14 @@ export function FeaturedCard({
           aria-label={catalogueStrings.playTitle(deity.name)}
         />
       </View>
-      <Artwork
-        id={deity.id}
-        url={artworkUrl}
-        size="card"
-        style={styles.artwork}
-      />
+      {!isLargeText && (
+        <Artwork
+          id={deity.id}
+          url={artworkUrl}
+          size="card"
+          style={styles.artwork}
+        />
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { getLanguageName } from '../../utils/languages';
 import { isSongPlayable } from '../../utils/songs';
 import { ArtworkCard } from '../browse/ArtworkCard';
 import { ArtworkCardSkeleton } from '../browse/ArtworkCardSkeleton';
+import { buildMenuAccessibilityProps } from '../songs/menuAccessibility';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 
@@ -38,10 +39,7 @@ const SongCard = memo(function SongCard({ song, onPress }) {
       isUnavailable={!isPlayable}
       disabled={!isPlayable}
       aria-selected={isCurrent}
-      accessibilityActions={[
-        { name: 'openActions', label: commonStrings.songActions(song.title) },
-      ]}
-      onAccessibilityAction={openActions}
+      {...buildMenuAccessibilityProps(song, openActions)}
       onPress={() => onPress(song)}
       onLongPress={openActions}
       style={{ width: CARD_WIDTH * Math.max(1, fontScale) }}

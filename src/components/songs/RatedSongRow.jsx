@@ -6,13 +6,25 @@ import { Star } from '../../theme/icons';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { SongRow } from './SongRow';
 
 const strings = catalogueStrings.topRated;
 
 /** A SongRow with the song's average rating and rating count. `song` must have at least one rating. */
 export const RatedSongRow = memo(function RatedSongRow({ song, ...rowProps }) {
+  const isLargeText = useIsLargeText();
   const average = song.averageRating.toFixed(1);
+
+  if (isLargeText) {
+    return (
+      <SongRow
+        song={song}
+        subtitle={strings.ratingSummary(average, song.ratingCount)}
+        {...rowProps}
+      />
+    );
+  }
   return (
     <SongRow
       song={song}

@@ -12,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Artwork } from '../ui/Artwork';
 import { IconButton } from '../ui/IconButton';
 import { PressableScale } from '../ui/PressableScale';
+import { buildMenuAccessibilityProps } from './menuAccessibility';
 import { useRowLineCount } from './useRowLineCount';
 
 /**
@@ -19,9 +20,9 @@ import { useRowLineCount } from './useRowLineCount';
  *
  * @param {object} props
  * @param {import('../../api/schema').components['schemas']['Song']} props.song
- * @param {(song: object) => void} props.onPress Not called for a withdrawn song.
+ * @param {(song: object) => void} props.onPress Not called for a withdrawn song, whose row is disabled or, without a menu button, opens the menu.
  * @param {import('react').ReactNode} [props.leading] Replaces the artwork.
- * @param {import('react').ReactNode} [props.trailing] Replaces the menu button.
+ * @param {import('react').ReactNode} [props.trailing] Replaces the menu button; null removes it.
  * @param {import('react').ReactNode} [props.accessory] Static content after the text, described by `accessoryLabel`.
  * @param {boolean} [props.isCurrent] Overrides the match by song id, for a list that can hold a song twice.
  * @param {boolean} [props.isDimmed] De-emphasises a song that remains playable.
@@ -45,6 +46,7 @@ export const SongRow = memo(function SongRow({
   const isCurrentSong = useIsCurrentSong(song.id);
   const lineCount = useRowLineCount();
   const isPlayable = isSongPlayable(song);
+  const hasMenuButton = trailing === undefined;
   const isHighlighted = isCurrent ?? isCurrentSong;
   const isGreyedOut = isDimmed || !isPlayable;
   const activeTitleColor = isHighlighted ? 'accent' : 'textPrimary';
@@ -60,10 +62,12 @@ export const SongRow = memo(function SongRow({
           .filter(Boolean)
           .join(', ')}
         aria-selected={isHighlighted}
-        aria-disabled={!isPlayable}
+        disabled={!isPlayable && hasMenuButton}
         pressedScale={WIDE_PRESSED_SCALE}
-        onPress={() => isPlayable && onPress(song)}
+        onPress={isPlayable ? () => onPress(song) : openActions}
         onLongPress={openActions}
+        {...(trailing === null &&
+          buildMenuAccessibilityProps(song, openActions))}
         style={styles.pressable}
         {...pressableProps}
       >
@@ -93,7 +97,7 @@ export const SongRow = memo(function SongRow({
         </View>
         {accessory}
       </PressableScale>
-      {trailing === undefined ? (
+      {hasMenuButton ? (
         <IconButton
           icon={Ellipsis}
           iconSize={20}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Music } from '../../theme/icons';
@@ -10,6 +10,8 @@ import { Icon } from './Icon';
 import { buildPetalRingPath } from './petalPath';
 
 const ILLUSTRATION_SIZE = 140;
+const COMPACT_ILLUSTRATION_SIZE = 96;
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
 const DOT_RING_RADIUS = 67;
 const DOT_SPACING = (2 * Math.PI * DOT_RING_RADIUS) / 32;
 const PETAL_RING_PATH = buildPetalRingPath({
@@ -22,12 +24,18 @@ const PETAL_RING_PATH = buildPetalRingPath({
 /** @param {{action?: {label: string, icon?: object, onPress: () => void}}} props */
 export function EmptyState({ icon = Music, title, message, action, style }) {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
+
   return (
-    <View style={[styles.container, style]}>
-      <View aria-hidden style={styles.illustration}>
+    <View style={[styles.container, isCompact && styles.compact, style]}>
+      <View
+        aria-hidden
+        style={[styles.illustration, { width: size, height: size }]}
+      >
         <Svg
-          width={ILLUSTRATION_SIZE}
-          height={ILLUSTRATION_SIZE}
+          width={size}
+          height={size}
           viewBox="-70 -70 140 140"
           style={StyleSheet.absoluteFill}
         >
@@ -48,13 +56,13 @@ export function EmptyState({ icon = Music, title, message, action, style }) {
             strokeDasharray={[0.1, DOT_SPACING - 0.1]}
           />
         </Svg>
-        <Icon icon={icon} size={32} color="accent" />
+        <Icon icon={icon} size={size / 4} color="accent" />
       </View>
       <AppText role="heading" variant="cardTitle" style={styles.text}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" style={styles.text}>
+        <AppText color="textSecondary" style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -70,13 +78,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xl,
   },
+  compact: { paddingVertical: spacing.md },
   illustration: {
-    width: ILLUSTRATION_SIZE,
-    height: ILLUSTRATION_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.sm,
   },
-  text: { textAlign: 'center', maxWidth: 320 },
+  text: { textAlign: 'center' },
+  message: { textAlign: 'center', paddingHorizontal: spacing.gutter },
   action: { marginTop: spacing.md },
 });

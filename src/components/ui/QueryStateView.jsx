@@ -1,6 +1,7 @@
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { commonStrings } from '../../strings/common';
 import { CloudOff } from '../../theme/icons';
+import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 
 /**
@@ -26,12 +27,12 @@ export function QueryStateView({
     return empty && query.data.length === 0 ? empty : children?.(query.data);
   }
   if (!isOnline) {
+    // A query that is paused offline resumes by itself, and a retry could not start it sooner.
     return (
-      <ErrorState
+      <EmptyState
         icon={CloudOff}
         title={commonStrings.offlineTitle}
         message={commonStrings.offlineMessage}
-        onRetry={query.refetch}
       />
     );
   }

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1, textAlign: 'center' },
-  trailing: { minWidth: sizes.touchTarget },
+  trailing: { flexShrink: 1, minWidth: sizes.touchTarget },
 });

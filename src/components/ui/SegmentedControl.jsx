@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { fontFamilies, radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
@@ -32,9 +32,9 @@ export function SegmentedControl({ segments, value, onChange, style }) {
               ]}
             >
               <AppText
-                variant={isSelected ? 'button' : 'chip'}
+                variant="chip"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
-                style={styles.label}
+                style={[styles.label, isSelected && styles.selectedLabel]}
               >
                 {segment.label}
               </AppText>
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet - 3,
     padding: spacing.xs,
   },
-  label: { fontSize: 14, textAlign: 'center' },
+  label: { textAlign: 'center' },
+  selectedLabel: { fontFamily: fontFamilies.semibold },
 });

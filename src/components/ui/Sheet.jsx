@@ -101,7 +101,11 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
                   {title}
                 </AppText>
                 {subtitle ? (
-                  <AppText variant="caption" color="textSecondary">
+                  <AppText
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={2}
+                  >
                     {subtitle}
                   </AppText>
                 ) : null}
@@ -139,10 +143,10 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     marginBottom: spacing.md,
   },
-  headerText: { flex: 1 },
-  closeButton: { alignSelf: 'flex-start', marginRight: -spacing.md },
+  headerText: { flex: 1, alignSelf: 'center' },
+  closeButton: { marginRight: -spacing.md },
 });
