@@ -41,8 +41,11 @@ export function addPlaybackHelpers(services) {
   };
 }
 
-export const createPlaybackFixture = options =>
-  addPlaybackHelpers(createTestServices(options));
+export function createPlaybackFixture(options) {
+  const services = createTestServices(options);
+  services.fakeApi.intercept('HEAD', STREAM_PATH, () => ({ status: 200 }));
+  return addPlaybackHelpers(services);
+}
 
 /** Plays "Song 1" to "Song 3", or the given songs. */
 export async function startPlayback({

@@ -1,47 +1,15 @@
 /* eslint-env browser */
 import {
   createEventEmitter,
-  START_BUFFER_SEC,
   SystemEvent,
   TrackEvent,
 } from '../../src/playback/audioPlayer';
 import { forwardMediaSessionActions, showMediaMetadata } from './mediaSession';
-
-// The element's `progress` event fires only every 350 ms.
-const BUFFER_POLL_INTERVAL_MS = 10;
-
-function getBufferedSec({ buffered, currentTime }) {
-  for (let index = 0; index < buffered.length; index += 1) {
-    if (
-      buffered.start(index) <= currentTime + 1 &&
-      currentTime <= buffered.end(index)
-    ) {
-      return buffered.end(index);
-    }
-  }
-  return currentTime;
-}
-
-function hasStartBuffer(element) {
-  const requiredSec = Math.min(
-    element.currentTime + START_BUFFER_SEC,
-    element.duration - 0.1,
-  );
-  return getBufferedSec(element) >= requiredSec;
-}
-
-function createAudioElement(url, role) {
-  const element = new Audio(url);
-  element.dataset.role = role;
-  document.body.append(element);
-  return element;
-}
-
-function releaseAudioElement(element) {
-  element?.removeAttribute('src');
-  element?.load();
-  element?.remove();
-}
+import {
+  createStreamingAudio,
+  getBufferedSec,
+  hasStartBuffer,
+} from './streamingAudio';
 
 /**
  * The preview's `AudioPlayer`. Its elements are in the document, as
@@ -51,24 +19,20 @@ export function createBrowserAudioPlayer() {
   const { emit, subscribe } = createEventEmitter();
   let active = null;
   let nextTrack = null;
-  let prefetchedElement = null;
+  let prefetchedAudio = null;
   let playWhenReady = false;
+  let isStartPending = false;
   let volume = 1;
-  let bufferTimeoutId;
 
   const emitTrackEvent = (type, fields) =>
     emit({ type, trackId: active.track.id, ...fields });
 
   function playWhenBuffered() {
-    clearTimeout(bufferTimeoutId);
-    if (!playWhenReady || !active || active.element.error) {
+    const element = active?.audio.element;
+    if (!playWhenReady || !isStartPending || !hasStartBuffer(element)) {
       return;
     }
-    const { element } = active;
-    if (!hasStartBuffer(element)) {
-      bufferTimeoutId = setTimeout(playWhenBuffered, BUFFER_POLL_INTERVAL_MS);
-      return;
-    }
+    isStartPending = false;
     element.play().catch(error => {
       // Other rejections mean a newer command, or come with an `error` event.
       if (error.name === 'NotAllowedError') {
@@ -102,6 +66,7 @@ export function createBrowserAudioPlayer() {
           bufferedSec: getBufferedSec(element),
           durationSec: Number.isFinite(element.duration) ? element.duration : 0,
         }),
+      seeked: playWhenBuffered,
       ended: handleEnded,
       pause: handlePause,
     };
@@ -110,26 +75,32 @@ export function createBrowserAudioPlayer() {
     );
   }
 
-  /** Reusing an element that holds `url` stands in for the native players' caches. */
-  function takeElement(url) {
-    const canReuse = element => element?.src === url && !element.error;
-    if (active?.element.ended && canReuse(active.element)) {
-      return active.element;
+  const createAudio = (track, startSec) =>
+    createStreamingAudio(track, { startSec, onData: playWhenBuffered });
+
+  /** Reusing an element that holds the track stands in for the native players' caches. */
+  function takeAudio(track, startSec) {
+    const canReuse = audio =>
+      audio?.element.dataset.url === track.url && !audio.element.error;
+    if (active?.audio.element.ended && canReuse(active.audio)) {
+      return active.audio;
     }
-    const element = canReuse(prefetchedElement)
-      ? prefetchedElement
-      : createAudioElement(url, 'active');
-    [active?.element, prefetchedElement]
-      .filter(other => other !== element)
-      .forEach(releaseAudioElement);
-    prefetchedElement = null;
-    return element;
+    const audio = canReuse(prefetchedAudio)
+      ? prefetchedAudio
+      : createAudio(track, startSec);
+    [active?.audio, prefetchedAudio]
+      .filter(other => other !== audio)
+      .forEach(other => other?.release());
+    prefetchedAudio = null;
+    return audio;
   }
 
   function activateTrack(track, startSec) {
     active?.abortController.abort();
-    const element = takeElement(track.url);
-    active = { track, element, abortController: new AbortController() };
+    const audio = takeAudio(track, startSec);
+    const { element } = audio;
+    active = { track, audio, abortController: new AbortController() };
+    isStartPending = true;
     nextTrack = null;
     element.dataset.role = 'active';
     element.volume = volume;
@@ -153,39 +124,40 @@ export function createBrowserAudioPlayer() {
     async load(track, options) {
       ({ playWhenReady, volume } = options);
       activateTrack(track, options.startSec);
-      // The element issues its request from a later task.
-      await new Promise(resolve => setTimeout(resolve, 10));
     },
     async setNextTrack(track) {
       nextTrack = track;
     },
     async prefetchTrack(track) {
-      releaseAudioElement(prefetchedElement);
-      prefetchedElement = createAudioElement(track.url, 'next');
+      prefetchedAudio?.release();
+      prefetchedAudio = createAudio(track, 0);
+      prefetchedAudio.element.dataset.role = 'next';
     },
     async play() {
       playWhenReady = true;
+      isStartPending = active !== null;
       playWhenBuffered();
     },
     async pause() {
       playWhenReady = false;
-      active?.element.pause();
+      active?.audio.element.pause();
     },
     async seekTo(positionSec) {
-      active.element.currentTime = positionSec;
+      active.audio.element.currentTime = positionSec;
     },
     async setVolume(newVolume) {
       volume = newVolume;
       if (active) {
-        active.element.volume = volume;
+        active.audio.element.volume = volume;
       }
     },
     async reset() {
       active?.abortController.abort();
-      [active?.element, prefetchedElement].forEach(releaseAudioElement);
+      active?.audio.release();
+      prefetchedAudio?.release();
       active = null;
       nextTrack = null;
-      prefetchedElement = null;
+      prefetchedAudio = null;
       playWhenReady = false;
       showMediaMetadata(null);
     },

@@ -4,18 +4,15 @@ import { resolveUrl } from './urls';
 
 const buildPath = stream => `/songs/${stream.songId}/stream`;
 
-const buildQuery = ({ bitrateKbps, audioVersion, token }) => ({
-  q: bitrateKbps,
-  v: audioVersion,
-  token,
-});
-
 /** @param {Stream} stream */
-export const buildStreamUrl = (apiBaseUrl, stream) =>
-  resolveUrl(
-    apiBaseUrl,
-    `${buildPath(stream)}?${new URLSearchParams(buildQuery(stream))}`,
-  );
+export function buildStreamUrl(apiBaseUrl, stream) {
+  const query = new URLSearchParams({
+    q: stream.bitrateKbps,
+    v: stream.audioVersion,
+    token: stream.token,
+  });
+  return resolveUrl(apiBaseUrl, `${buildPath(stream)}?${query}`);
+}
 
 /** Resolves to the HTTP status, or to null when no response arrives. */
 const readStatus = request =>
@@ -27,9 +24,12 @@ const readStatus = request =>
 /** Takes the public client: a stream's 401 concerns the stream token, not the access token. */
 export function createStreamsApi(publicHttp) {
   return {
+    // Without `v`, since a versioned URL is immutable and a cache could answer for the server.
     getStreamStatus: stream =>
       readStatus(
-        publicHttp.head(buildPath(stream), { params: buildQuery(stream) }),
+        publicHttp.head(buildPath(stream), {
+          params: { q: stream.bitrateKbps, token: stream.token },
+        }),
       ),
     isServerReachable: async () =>
       (await readStatus(publicHttp.get('/health'))) === 200,

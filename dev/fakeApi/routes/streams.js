@@ -1,14 +1,8 @@
 import { respond } from '../responses';
 
-/** Every stream exists. Tests intercept these routes to make one fail. */
+/** Playback tests answer HEAD requests for streams themselves, through `intercept`. */
 export const streamsResource = {
   routes: [
-    {
-      method: 'HEAD',
-      path: '/songs/{songId}/stream',
-      isPublic: true,
-      handle: () => respond(undefined),
-    },
     {
       method: 'GET',
       path: '/health',
