@@ -15,7 +15,7 @@ export function AppProviders({ services, children }) {
       <QueryClientProvider client={services.queryClient}>
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
+            <KeyboardProvider preload={false}>
               <ThemeProvider>{children}</ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
