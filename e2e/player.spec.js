@@ -45,15 +45,19 @@ test.describe('the queue', () => {
         ),
       );
 
-  async function dragRow(page, fromIndex, toIndex) {
+  async function dragRowUp(page, fromIndex, toIndex) {
     const from = await getCenter(getHandle(page, fromIndex));
     const to = await getCenter(getHandle(page, toIndex));
+    // After an edit, the list resets its drag state in an idle callback.
+    await page.evaluate('new Promise(resolve => requestIdleCallback(resolve))');
     await page.mouse.move(from.x, from.y);
     await page.mouse.down();
     await getQueue(page).getByTestId('dragged-row').waitFor();
-    // The drag starts following the pointer after its activation distance.
-    const overshoot = Math.sign(to.y - from.y) * 15;
-    await page.mouse.move(to.x, to.y + overshoot, { steps: 25 });
+    await page.mouse.move(to.x, to.y, { steps: 25 });
+    // The drop index is set once the row at toIndex has moved aside.
+    await expect
+      .poll(async () => (await getCenter(getHandle(page, toIndex))).y)
+      .toBeGreaterThan(to.y + 1);
     await page.mouse.up();
   }
 
@@ -85,7 +89,7 @@ test.describe('the queue', () => {
     const [song1, song2, , song4, song5] = await openQueue(app);
     const audioBefore = await readAudio(app);
 
-    await dragRow(app, 4, 1);
+    await dragRowUp(app, 4, 1);
     await expect.poll(async () => (await readTitles(app))[1]).toBe(song5);
     await swipeRow(app, 3);
 

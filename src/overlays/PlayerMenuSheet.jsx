@@ -3,21 +3,16 @@ import { Sheet } from '../components/ui/Sheet';
 import { SheetAction } from '../components/ui/SheetAction';
 import { useServices } from '../hooks/useServices';
 import { useSleepTimerLabel } from '../hooks/useSleepTimerLabel';
-import { openDetailScreen } from '../navigation/navigationRef';
 import { playerStrings } from '../strings/player';
-import { Clapperboard, Disc3, Flag, Moon } from '../theme/icons';
+import { Flag, Moon } from '../theme/icons';
 import { formatSongSubtitle } from '../utils/songs';
+import { buildNavigationActions } from './songNavigationActions';
 
 const strings = playerStrings.actions;
 
 export function PlayerMenuSheet({ song, onClose }) {
   const { overlays } = useServices();
   const sleepTimerLabel = useSleepTimerLabel();
-
-  function openCollection(kind, id) {
-    onClose();
-    openDetailScreen('Collection', { kind, id });
-  }
 
   return (
     <Sheet
@@ -33,22 +28,16 @@ export function PlayerMenuSheet({ song, onClose }) {
         description={sleepTimerLabel ?? playerStrings.sleepTimer.off}
         onPress={() => overlays.open('sleepTimer')}
       />
-      {song.albumId && (
+      {buildNavigationActions(song).map(action => (
         <SheetAction
-          icon={Disc3}
-          label={strings.goToAlbum}
-          description={song.albumTitle}
-          onPress={() => openCollection('album', song.albumId)}
+          key={action.label}
+          {...action}
+          onPress={() => {
+            onClose();
+            action.onPress();
+          }}
         />
-      )}
-      {song.movieId && (
-        <SheetAction
-          icon={Clapperboard}
-          label={strings.goToMovie}
-          description={song.movieTitle}
-          onPress={() => openCollection('movie', song.movieId)}
-        />
-      )}
+      ))}
       <SheetAction
         icon={Flag}
         label={strings.reportProblem}

@@ -37,8 +37,6 @@ export const playerStrings = {
     relatedVideos: 'Related videos',
     queue: 'Queue',
     reportProblem: 'Report problem',
-    goToAlbum: 'Go to album',
-    goToMovie: 'Go to movie',
   },
 
   feedback: {

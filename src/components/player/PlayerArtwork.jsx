@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     alignItems: 'center',
     justifyContent: 'center',
+    pointerEvents: 'none',
   },
   frame: {
     ...shadows.artwork,
