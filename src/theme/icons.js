@@ -26,7 +26,6 @@ export { default as ListPlus } from 'lucide-react-native/icons/list-plus';
 export { default as ListStart } from 'lucide-react-native/icons/list-start';
 export { default as LogOut } from 'lucide-react-native/icons/log-out';
 export { default as MicVocal } from 'lucide-react-native/icons/mic-vocal';
-export { default as Minus } from 'lucide-react-native/icons/minus';
 export { default as Moon } from 'lucide-react-native/icons/moon';
 export { default as Music } from 'lucide-react-native/icons/music';
 export { default as Pause } from 'lucide-react-native/icons/pause';

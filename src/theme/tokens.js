@@ -19,7 +19,6 @@ export const typography = {
   // Letter spacing breaks the joins of Indic scripts: pageTitle and wordmark are for the app's own text only.
   pageTitle: { ...buildTextStyle(34, 'regular'), letterSpacing: -1 },
   wordmark: { ...buildTextStyle(23, 'semibold'), letterSpacing: -0.6 },
-  displayTitle: buildTextStyle(28, 'regular'),
   detailTitle: buildTextStyle(24, 'medium'),
   headline: buildTextStyle(26, 'semibold'),
   sectionTitle: buildTextStyle(22, 'semibold'),

@@ -24,7 +24,7 @@ const TAB_ICONS = {
 const MAX_LABEL_FONT_SCALE = 1.3;
 const FADE_STOPS = [
   { offset: 0.1, opacity: 0 },
-  { offset: 0.7, opacity: 1 },
+  { offset: 0.55, opacity: 1 },
 ];
 
 function Tab({ routeName, isSelected, onPress }) {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { catalogueStrings } from '../../strings/catalogue';
 import { Star } from '../../theme/icons';
 import { spacing } from '../../theme/tokens';
+import { formatSongSubtitle } from '../../utils/songs';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { useIsLargeText } from '../ui/useIsLargeText';
@@ -15,11 +16,13 @@ const strings = catalogueStrings.topRated;
 export const RatedSongRow = memo(function RatedSongRow({ song, ...rowProps }) {
   const isLargeText = useIsLargeText();
   const average = song.averageRating.toFixed(1);
+  const label = `${song.title}, ${formatSongSubtitle(song)}, ${strings.ratingLabel(average, song.ratingCount)}`;
 
   if (isLargeText) {
     return (
       <SongRow
         song={song}
+        aria-label={label}
         subtitle={strings.ratingSummary(average, song.ratingCount)}
         {...rowProps}
       />
@@ -28,7 +31,7 @@ export const RatedSongRow = memo(function RatedSongRow({ song, ...rowProps }) {
   return (
     <SongRow
       song={song}
-      accessoryLabel={strings.ratingLabel(average, song.ratingCount)}
+      aria-label={label}
       accessory={
         <View style={styles.rating}>
           <View style={styles.average}>

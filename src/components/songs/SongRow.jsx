@@ -23,7 +23,7 @@ import { useRowLineCount } from './useRowLineCount';
  * @param {(song: object) => void} props.onPress Not called for a withdrawn song, whose row is disabled or, without a menu button, opens the menu.
  * @param {import('react').ReactNode} [props.leading] Replaces the artwork.
  * @param {import('react').ReactNode} [props.trailing] Replaces the menu button; null removes it.
- * @param {import('react').ReactNode} [props.accessory] Static content after the text, described by `accessoryLabel`.
+ * @param {import('react').ReactNode} [props.accessory] Static content after the text; describe it in `aria-label`.
  * @param {boolean} [props.isCurrent] Overrides the match by song id, for a list that can hold a song twice.
  * @param {boolean} [props.isDimmed] De-emphasises a song that remains playable.
  * @param {{icon: object, label: string, onPress: () => void}[]} [props.extraActions] Added to the song's action sheet.
@@ -35,7 +35,6 @@ export const SongRow = memo(function SongRow({
   leading,
   trailing,
   accessory,
-  accessoryLabel,
   isCurrent,
   isDimmed = false,
   extraActions,
@@ -58,9 +57,7 @@ export const SongRow = memo(function SongRow({
     <View style={[styles.row, style]}>
       {leading}
       <PressableScale
-        aria-label={[song.title, secondLine, accessoryLabel]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={`${song.title}, ${secondLine}`}
         aria-selected={isHighlighted}
         disabled={!isPlayable && hasMenuButton}
         pressedScale={WIDE_PRESSED_SCALE}

@@ -3,7 +3,6 @@ import { CircleAlert, RotateCw } from '../../theme/icons';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({
-  icon = CircleAlert,
   title = commonStrings.errorTitle,
   message = commonStrings.errorMessage,
   onRetry,
@@ -11,7 +10,7 @@ export function ErrorState({
 }) {
   return (
     <EmptyState
-      icon={icon}
+      icon={CircleAlert}
       title={title}
       message={message}
       action={{

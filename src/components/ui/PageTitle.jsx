@@ -3,17 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
-/** A screen's large heading. Pass `variant="displayTitle"` when `title` is catalogue or user text. */
-export function PageTitle({
-  title,
-  subtitle,
-  variant = 'pageTitle',
-  trailing,
-}) {
+/** A screen's large heading. Its letter spacing rules out catalogue and user text. */
+export function PageTitle({ title, subtitle, trailing }) {
   return (
     <View style={styles.container}>
       <View style={styles.text}>
-        <AppText role="heading" variant={variant}>
+        <AppText role="heading" variant="pageTitle">
           {title}
         </AppText>
         {subtitle ? (
