@@ -3,6 +3,7 @@ import {
   MAX_AUTO_RESUME_DELAY_MS,
   REACHABILITY_POLL_INTERVAL_MS,
 } from '../../src/playback/reconnection';
+import { STALL_CHECK_INTERVAL_MS } from '../../src/playback/stallTimeout';
 import { buildSongs } from '../support/builders';
 import {
   advanceClock,
@@ -93,6 +94,20 @@ describe('failed streams', () => {
     expect([getCurrentTitle(), player.state.positionSec]).toEqual([
       'Song 1',
       210,
+    ]);
+  });
+
+  test('a stream that stalls without an error is loaded again', async () => {
+    const { player, getState } = await startPlayback();
+    player.advanceTo(50);
+    player.stallTrack();
+
+    await jest.advanceTimersByTimeAsync(2 * STALL_CHECK_INTERVAL_MS);
+
+    expect(getLoadedTitles(player)).toEqual(['Song 1', 'Song 1']);
+    expect([getState().status, player.state.positionSec]).toEqual([
+      'playing',
+      50,
     ]);
   });
 

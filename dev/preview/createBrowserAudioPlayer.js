@@ -41,6 +41,13 @@ export function createBrowserAudioPlayer() {
     });
   }
 
+  function startOrReportBuffering() {
+    playWhenBuffered();
+    if (playWhenReady && isStartPending) {
+      emitTrackEvent(TrackEvent.buffering);
+    }
+  }
+
   function handleEnded() {
     if (nextTrack) {
       activateTrack(nextTrack, 0);
@@ -108,12 +115,9 @@ export function createBrowserAudioPlayer() {
       element.currentTime = startSec;
     }
     listenToElement(element, active.abortController.signal);
-    playWhenBuffered();
     showMediaMetadata(track);
     emitTrackEvent(TrackEvent.activated);
-    if (!hasStartBuffer(element)) {
-      emitTrackEvent(TrackEvent.buffering);
-    }
+    startOrReportBuffering();
   }
 
   return {
@@ -135,8 +139,8 @@ export function createBrowserAudioPlayer() {
     },
     async play() {
       playWhenReady = true;
-      isStartPending = active !== null;
-      playWhenBuffered();
+      isStartPending = active.audio.element.paused;
+      startOrReportBuffering();
     },
     async pause() {
       playWhenReady = false;

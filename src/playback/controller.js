@@ -8,6 +8,7 @@ import { createRecovery } from './recovery';
 import { createRepeatCommands } from './repeatCommands';
 import { createResumePositions } from './resumePositions';
 import { createSleepTimer } from './sleepTimer';
+import { startStallTimeout } from './stallTimeout';
 import {
   createSuspendableStore,
   INITIAL_PROGRESS,
@@ -95,6 +96,7 @@ export function createPlaybackController(dependencies) {
   audioPlayer.subscribe(createSystemEventHandler({ ...modules, commands }));
   store.subscribe(transport.syncNextTrack);
   startReconnection(modules);
+  startStallTimeout(modules);
   startLifecycle(modules);
 
   return { store, progressStore, ...commands };

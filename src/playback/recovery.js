@@ -106,10 +106,8 @@ export function createRecovery({
     const track = driver.getActiveTrack();
     driver.discardTrack();
     transport.setBuffering(true);
-    if (!track) {
-      // The load never reached the player, which still plays the previous song.
-      driver.pause();
-    }
+    // A stalled track, or the previous song if the load never began, could still make sound.
+    driver.pause();
 
     const diagnosis = diagnoseFailure(track);
     latestDiagnosis = diagnosis;

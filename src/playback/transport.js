@@ -127,10 +127,8 @@ export function createTransport({
       isBuffering = value;
       updateStatus();
     },
-    /** Silences the player but keeps `playWhenReady`. */
     markServerUnreachable() {
       isServerUnreachable = true;
-      driver.pause();
       updateStatus();
     },
     reset() {
