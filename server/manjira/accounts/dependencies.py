@@ -7,12 +7,12 @@ endpoint opens the database through its `Listener`, on the one thread and connec
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import APIKeyQuery, HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import Executable, bindparam, select
+from sqlalchemy import Connection, Executable, Row, bindparam, select
 from sqlalchemy.orm import Session
 
 from manjira import database
@@ -20,8 +20,10 @@ from manjira.accounts.models import AuthSession, User
 from manjira.accounts.tokens import TokenPurpose, decode_token
 from manjira.errors import UnauthorizedError
 
-_SELECT_SESSION = select(AuthSession.user_id).where(AuthSession.id == bindparam("session_id"))
-_LOCK_USER = _SELECT_SESSION.join(User).with_for_update(of=User, key_share=True)
+AnyRow = Row[*tuple[Any, ...]]
+
+SELECT_SESSION = select(AuthSession.user_id).where(AuthSession.id == bindparam("session_id"))
+_LOCK_USER = SELECT_SESSION.join(User).with_for_update(of=User, key_share=True)
 
 
 @dataclass(frozen=True)
@@ -32,19 +34,28 @@ class Listener:
     @contextmanager
     def open_reader(self) -> Iterator[Session]:
         with database.open_reader() as db:
-            self._require_session(db, _SELECT_SESSION)
+            self._require_session(db.connection(), SELECT_SESSION)
             yield db
 
     @contextmanager
     def open_transaction(self) -> Iterator[Session]:
         """Yield a transaction that holds the user's row lock, so one user's writes are serial."""
         with database.open_transaction() as db:
-            self._require_session(db, _LOCK_USER)
+            self._require_session(db.connection(), _LOCK_USER)
             yield db
 
-    def _require_session(self, db: Session, statement: Executable) -> None:
-        if db.connection().scalar(statement, {"session_id": self.session_id}) is None:
+    def fetch_session_row(self, statement: Executable, **parameters: object) -> AnyRow:
+        """Check the session and read in one round trip. `statement` extends `SELECT_SESSION`."""
+        with database.get_reader_engine().connect() as connection:
+            return self._require_session(connection, statement, **parameters)
+
+    def _require_session(
+        self, connection: Connection, statement: Executable, **parameters: object
+    ) -> AnyRow:
+        row = connection.execute(statement, {"session_id": self.session_id, **parameters}).first()
+        if row is None:
             raise UnauthorizedError("invalid_token", "The token's session has been revoked")
+        return row
 
 
 async def authenticate_access_token(

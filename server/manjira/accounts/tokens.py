@@ -1,8 +1,10 @@
 """Signed tokens (access, stream) and random tokens (refresh, password reset)."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from functools import lru_cache
 from hashlib import sha256
 from secrets import token_urlsafe
 from uuid import UUID
@@ -13,6 +15,8 @@ from manjira.config import get_settings
 from manjira.errors import UnauthorizedError
 
 _ALGORITHM = "HS256"
+# About 8 MB when full. Rejected tokens are never cached.
+_VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 
 class TokenPurpose(StrEnum):
@@ -45,18 +49,25 @@ def encode_token(purpose: TokenPurpose, user_id: UUID, session_id: UUID) -> str:
 
 def decode_token(purpose: TokenPurpose, token: str | None) -> TokenClaims:
     """Verify the signature, expiry and purpose. The caller checks that the session still exists."""
-    try:
-        payload = jwt.decode(
-            token or "",
-            get_settings().secret_key.get_secret_value(),
-            algorithms=[_ALGORITHM],
-            audience=purpose.value,
-            options={"require": ["exp", "sub", "sid"]},
-        )
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError(
-            "invalid_token", f"The {purpose} token is missing, malformed or expired"
-        ) from error
+    with suppress(jwt.InvalidTokenError):
+        claims = _verify_token(purpose, token or "", get_settings().secret_key.get_secret_value())
+        # The cached verification may date from before the expiry.
+        if datetime.now(UTC) < claims.expires_at:
+            return claims
+    raise UnauthorizedError(
+        "invalid_token", f"The {purpose} token is missing, malformed or expired"
+    )
+
+
+@lru_cache(maxsize=_VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(purpose: TokenPurpose, token: str, secret_key: str) -> TokenClaims:
+    payload = jwt.decode(
+        token,
+        secret_key,
+        algorithms=[_ALGORITHM],
+        audience=purpose.value,
+        options={"require": ["exp", "sub", "sid"]},
+    )
     return TokenClaims(
         UUID(payload["sub"]), UUID(payload["sid"]), datetime.fromtimestamp(payload["exp"], UTC)
     )

@@ -26,8 +26,7 @@ def stream_song(
     audio_version: Annotated[int | None, Query(alias="v", ge=1, lt=2**31)] = None,
 ) -> Response:
     """Constant-bitrate MP3, with range requests. A URL with `v` always returns the same bytes."""
-    with listener.open_reader() as db:
-        audio_hash = get_playable_audio_hash(db, song_id, audio_version)
+    audio_hash = get_playable_audio_hash(listener, song_id, audio_version)
     return build_audio_response(audio_hash, bitrate, is_immutable=audio_version is not None)
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterable, Iterator
 from functools import lru_cache
-from itertools import accumulate
+from itertools import accumulate, starmap
 from operator import mul
 from typing import NamedTuple
 
@@ -111,7 +111,7 @@ def _get_column_maxima(rows: Iterable[list[float]]) -> Iterator[float]:
 
 
 class QueryScorer:
-    """Caches the scores of the fields that it has seen, so it serves one query."""
+    """Caches the scores of the fields and words that it has seen, so it serves one query."""
 
     def __init__(self, key: str) -> None:
         required_key = strip_optional_words(key)
@@ -119,7 +119,9 @@ class QueryScorer:
         self._required_phrase = _build_levels(required_key)
         self._words = [_build_levels(word) for word in required_key.split()]
         self._word_shares = [len(word.key) / len(self._required_phrase.key) for word in self._words]
-        self._field_scores: dict[str, list[float]] = {}
+        self._phrase_scores: dict[str, float] = {}
+        self._field_scores: dict[tuple[str, float], list[float]] = {}
+        self._word_scores: dict[str, list[float]] = {}
 
     def score_candidate(self, candidate: Candidate) -> float:
         """Return the better of the query as a phrase in one field and as words in any fields."""
@@ -134,29 +136,31 @@ class QueryScorer:
             fields.append((key, CONTEXT_WEIGHT))
             if self._required_phrase.coarse_key == _build_levels(key).coarse_key:
                 score = max(score, CONTEXT_WEIGHT * self._score_as_phrase(key))
-        word_scores = _get_column_maxima(
-            [weight * each for each in self._score_as_words(key)] for key, weight in fields
-        )
+        word_scores = _get_column_maxima(starmap(self._score_as_words, fields))
         mean_word_score: float = sum(map(mul, word_scores, self._word_shares))
         return max(score, ANY_ORDER_WEIGHT * mean_word_score)
 
     def _score_as_phrase(self, key: str) -> float:
-        score = _score_phrase(self._phrase, key)
-        required_key = strip_honorifics(key)
-        if required_key == key and self._required_phrase == self._phrase:
-            return score
-        return max(
-            score, REQUIRED_WORDS_WEIGHT * _score_phrase(self._required_phrase, required_key)
-        )
+        if key not in self._phrase_scores:
+            score = _score_phrase(self._phrase, key)
+            required_key = strip_honorifics(key)
+            if required_key != key or self._required_phrase != self._phrase:
+                required_score = _score_phrase(self._required_phrase, required_key)
+                score = max(score, REQUIRED_WORDS_WEIGHT * required_score)
+            self._phrase_scores[key] = score
+        return self._phrase_scores[key]
 
-    def _score_as_words(self, key: str) -> list[float]:
-        """Return the best score of each query word among the words of `key`."""
-        if key not in self._field_scores:
-            self._field_scores[key] = [
-                max(
-                    _score_word(query, word, may_be_incomplete=query is self._words[-1])
-                    for word in _list_words(key)
-                )
+    def _score_as_words(self, key: str, weight: float) -> list[float]:
+        """Return the best score of each query word among the words of `key`, times `weight`."""
+        if (key, weight) not in self._field_scores:
+            scores = _get_column_maxima(map(self._score_as_word, _list_words(key)))
+            self._field_scores[key, weight] = [weight * score for score in scores]
+        return self._field_scores[key, weight]
+
+    def _score_as_word(self, word: str) -> list[float]:
+        if word not in self._word_scores:
+            self._word_scores[word] = [
+                _score_word(query, word, may_be_incomplete=query is self._words[-1])
                 for query in self._words
             ]
-        return self._field_scores[key]
+        return self._word_scores[word]

@@ -83,3 +83,12 @@ def test_private_route_refuses_bad_token(client, listener, method, path, build_t
     )
 
     assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+
+
+def test_token_that_was_accepted_is_refused_after_it_expires(api):
+    api.get("/me").raise_for_status()
+
+    with time_machine.travel(datetime.now(UTC) + timedelta(minutes=16)):
+        response = api.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
