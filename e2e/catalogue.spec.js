@@ -117,7 +117,10 @@ test('Home shows its cached songs after a reload without the server', async ({
     .getByRole('group', { name: 'Newly added' })
     .getByRole('button');
   const firstSongLabel = await newSongs.first().getAttribute('aria-label');
-  await app.route(`${stack.apiUrl}/**`, route => route.abort());
+  // The API's origin can also serve the preview, whose own files must still load.
+  await app.route(`${stack.apiUrl}/**`, route =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
+  );
 
   await app.reload();
 
