@@ -85,6 +85,12 @@ class Song(CatalogueItem):
         CheckConstraint("rating_sum BETWEEN rating_count AND 5 * rating_count", "rating_sum_range"),
         Index("ix_songs_newest", *_NEWEST_ORDER),
         Index("ix_songs_language", "language", *_NEWEST_ORDER),
+        Index(
+            "ix_songs_withdrawn",
+            *_NEWEST_ORDER,
+            postgresql_include=["language"],
+            postgresql_where=text("status = 'withdrawn'"),
+        ),
         Index("ix_songs_singer", "singer", *_NEWEST_ORDER, postgresql_where=_IS_ACTIVE),
         Index("ix_songs_deity", "deity_id", *_NEWEST_ORDER),
         Index("ix_songs_deity_language", "deity_id", "language", *_NEWEST_ORDER),
