@@ -17,11 +17,16 @@ async function openPlayer(page) {
   await expect(getButton(page, 'Queue')).toBeVisible();
 }
 
-/** Plays an album from its first song and opens Now Playing. */
-async function playAlbum(page, albumTitle) {
+async function openAlbum(page, albumTitle) {
   await searchCatalogue(page, albumTitle);
   await page.getByRole('tab', { name: /^Albums/ }).click();
   await page.getByRole('button', { name: albumTitle }).first().click();
+  await getButton(page, 'Play all').waitFor();
+}
+
+/** Plays an album from its first song and opens Now Playing. */
+async function playAlbum(page, albumTitle) {
+  await openAlbum(page, albumTitle);
   await getButton(page, 'Play all').click();
   await openPlayer(page);
 }
@@ -63,6 +68,7 @@ module.exports = {
   findSeededSong,
   getButton,
   getCenter,
+  openAlbum,
   openPlayer,
   openSongLink,
   playAlbum,

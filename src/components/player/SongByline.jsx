@@ -5,6 +5,7 @@ import { openDetailScreen } from '../../navigation/navigationRef';
 import { playerStrings } from '../../strings/player';
 import { ChevronRight, Star } from '../../theme/icons';
 import { sizes, spacing } from '../../theme/tokens';
+import { useRowLineCount } from '../songs/useRowLineCount';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
@@ -39,8 +40,10 @@ function AverageRating({ song }) {
 
 /** The singer, as a link to their songs, beside the song's average rating. */
 export function SongByline({ song }) {
+  const canWrap = useRowLineCount() > 1;
+
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, canWrap && styles.wrappingRow]}>
       {song.singer ? (
         <PressableScale
           role="link"
@@ -75,6 +78,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
   },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0, marginTop: 0, marginBottom: 0 },
   singer: {
     flexShrink: 1,
     flexDirection: 'row',
