@@ -45,7 +45,9 @@ def serve_http(
 
 @cli.command("run-worker")
 def run_worker(
-    concurrency: Annotated[int | None, typer.Option(min=1, show_default="one a core")] = None,
+    concurrency: Annotated[
+        int | None, typer.Option(min=1, help="Simultaneous encodes.", show_default="one a core")
+    ] = None,
 ) -> None:
     """Send mail, encode uploads and run the periodic tasks."""
     get_settings()

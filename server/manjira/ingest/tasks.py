@@ -3,16 +3,17 @@
 import os
 
 from manjira.database import open_reader
-from manjira.ingest.upload_processing import process_next_job, remove_finished_uploads
+from manjira.ingest.upload_processing import (
+    process_next_job,
+    remove_finished_uploads,
+    requeue_storage_failures,
+)
 from manjira.ingest.uploads import count_upload_jobs
 from manjira.media.atomic_files import remove_stale_staging_directories
-from manjira.worker import celery_app, enqueue_task, register_periodic_task
-
-# On Redis, 9 is the lowest priority: password reset mail does not wait behind a batch of uploads.
-_ENCODING_PRIORITY = 9
+from manjira.worker import ENCODING_QUEUE, celery_app, enqueue_task, register_periodic_task
 
 
-@celery_app.task(priority=_ENCODING_PRIORITY)  # type: ignore[untyped-decorator]
+@celery_app.task(queue=ENCODING_QUEUE)  # type: ignore[untyped-decorator]
 def process_upload_job() -> None:
     if process_next_job():
         enqueue_upload_job()
@@ -20,7 +21,8 @@ def process_upload_job() -> None:
 
 @register_periodic_task(interval_sec=10)
 def recover_upload_jobs() -> None:
-    """Restart jobs whose message was lost or whose worker was killed."""
+    """Restart jobs whose message was lost, whose worker was killed or whose disk was full."""
+    requeue_storage_failures()
     with open_reader() as db:
         pending_count = count_upload_jobs(db).running_count
     for _ in range(min(pending_count, os.cpu_count() or 1)):

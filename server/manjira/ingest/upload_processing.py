@@ -31,13 +31,14 @@ from manjira.ingest.models import (
 )
 from manjira.ingest.preparation import describe_os_error, prepare_song
 from manjira.ingest.sources import SourceItem
-from manjira.ingest.uploads import get_upload_directory
+from manjira.ingest.uploads import get_upload_directory, retry_upload_job
 from manjira.ingest.writer import AUDIO_COLUMN_NAME, SongWriter
-from manjira.media.errors import InvalidMediaError
+from manjira.media.errors import STORAGE_FULL_MESSAGE, InvalidMediaError
 
 logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 5
+STORAGE_RETRY_DELAY = timedelta(seconds=30)
 SUCCEEDED_JOB_RETENTION = timedelta(days=7)
 # A saved upload has no job until the request that received it commits.
 UNREFERENCED_UPLOAD_RETENTION = timedelta(hours=1)
@@ -54,6 +55,23 @@ def process_next_job() -> bool:
                 _run_job(job)
                 return True
     return False
+
+
+def requeue_storage_failures() -> None:
+    """Queue the jobs that found media storage full, unless a later upload replaces their audio."""
+    later_job = aliased(UploadJob)
+    is_superseded = exists().where(
+        later_job.song_id == UploadJob.song_id, later_job.created_at > UploadJob.created_at
+    )
+    statement = select(UploadJob.id).where(
+        UploadJob.status == UploadStatus.FAILED,
+        UploadJob.failure_reason == STORAGE_FULL_MESSAGE,
+        UploadJob.finished_at < func.now() - STORAGE_RETRY_DELAY,
+        ~is_superseded,
+    )
+    with open_transaction() as db:
+        for job_id in db.scalars(statement.with_for_update(skip_locked=True)).all():
+            retry_upload_job(db, job_id)
 
 
 def remove_finished_uploads() -> None:

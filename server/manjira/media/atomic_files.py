@@ -9,6 +9,7 @@ from contextlib import contextmanager
 from pathlib import Path
 
 from manjira.config import get_settings
+from manjira.media.errors import STORAGE_FULL_ERRNOS, STORAGE_FULL_MESSAGE, InvalidMediaError
 
 STALE_STAGING_AGE_SEC = 24 * 60 * 60
 
@@ -19,10 +20,19 @@ def get_staging_root() -> Path:
 
 
 @contextmanager
+def _describe_full_storage() -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        if error.errno in STORAGE_FULL_ERRNOS:
+            raise InvalidMediaError(STORAGE_FULL_MESSAGE) from error
+        raise
+
+
+@contextmanager
 def stage_files(output_directory: Path) -> Iterator[Path]:
     """Yield an empty directory whose files move to `output_directory` if the block succeeds."""
-    get_staging_root().mkdir(parents=True, exist_ok=True)
-    with tempfile.TemporaryDirectory(dir=get_staging_root()) as staging_name:
+    with _describe_full_storage(), _create_staging_directory() as staging_name:
         yield Path(staging_name)
         staged_paths = list(Path(staging_name).iterdir())
         for path in staged_paths:
@@ -31,6 +41,11 @@ def stage_files(output_directory: Path) -> Iterator[Path]:
         for path in staged_paths:
             path.replace(output_directory / path.name)
         sync_to_disk(output_directory)
+
+
+def _create_staging_directory() -> tempfile.TemporaryDirectory[str]:
+    get_staging_root().mkdir(parents=True, exist_ok=True)
+    return tempfile.TemporaryDirectory(dir=get_staging_root())
 
 
 def sync_to_disk(path: Path) -> None:

@@ -1,6 +1,8 @@
 """Runs ffmpeg on one untrusted audio file."""
 
+import os
 import re
+import signal
 import subprocess
 import tempfile
 import threading
@@ -9,7 +11,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from pathlib import Path
 
-from manjira.media.errors import InvalidMediaError
+from manjira.media.errors import STORAGE_FULL_ERRNOS, STORAGE_FULL_MESSAGE, InvalidMediaError
 
 # Playlist demuxers (hls, concat, dash) are absent, so a source cannot open another file or a URL.
 _INPUT_RESTRICTIONS = ["-protocol_whitelist", "file", "-format_whitelist", "mp3,mov,flac,ogg,wav"]
@@ -70,5 +72,8 @@ def run_ffmpeg(
     if time.monotonic() >= deadline:
         raise InvalidMediaError(f"ffmpeg exceeded its timeout of {timeout_sec:.0f} seconds")
     error_lines = _ERROR_LINE.findall(log_tail) or [f"exit status {process.returncode}"]
+    storage_errors = tuple(os.strerror(code) for code in STORAGE_FULL_ERRNOS)
+    if process.returncode == -signal.SIGXFSZ or error_lines[0].endswith(storage_errors):
+        raise InvalidMediaError(STORAGE_FULL_MESSAGE)
     cause = error_lines[0].removeprefix(f"{source_url}: ")
     raise InvalidMediaError(f"ffmpeg could not convert the audio: {cause}")

@@ -1,3 +1,4 @@
+import errno
 import re
 import subprocess
 from pathlib import Path
@@ -98,10 +99,20 @@ def test_interrupted_encoding_leaves_no_file(tmp_path, media_directory):
 
 @pytest.mark.skipif(not Path("/dev/full").exists(), reason="needs Linux's /dev/full")
 def test_full_disk_is_an_error(tmp_path):
-    with pytest.raises(InvalidMediaError, match="No space left"):
+    with pytest.raises(InvalidMediaError, match="storage is full"):
         run_ffmpeg(
             write_audio(tmp_path / "a.mp3"), ["-y", "-f", "mp3", "/dev/full"], timeout_sec=60
         )
+
+
+def test_full_disk_while_copying_the_original_is_an_error(tmp_path, monkeypatch):
+    def copy_to_full_disk(*_):
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr("shutil.copyfile", copy_to_full_disk)
+
+    with pytest.raises(InvalidMediaError, match="storage is full"):
+        store_audio(write_audio(tmp_path / "a.mp3"))
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,7 @@
 """Private PostgreSQL databases, Redis servers and Manjira processes."""
 
 import os
+import signal
 import socket
 import subprocess
 import sys
@@ -35,6 +36,12 @@ def find_free_port():
 def is_port_open(port):
     with socket.socket() as client_socket:
         return client_socket.connect_ex(("127.0.0.1", port)) == 0
+
+
+def list_process_tree(pid):
+    """Return `pid` and its descendants, each parent before its children. Linux only."""
+    child_pids = Path(f"/proc/{pid}/task/{pid}/children").read_text().split()
+    return [pid, *(each for child_pid in child_pids for each in list_process_tree(int(child_pid)))]
 
 
 def _build_database_url(database_name):
@@ -75,6 +82,15 @@ class RedisServer:
             self._process.kill()
             self._process.wait()
             self._process = None
+
+    @contextmanager
+    def pause(self):
+        """Keep the server's connections open, but let it answer nothing until the block ends."""
+        self._process.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self._process.send_signal(signal.SIGCONT)
 
 
 @contextmanager
