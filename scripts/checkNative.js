@@ -1,26 +1,18 @@
 // Checks what can be checked of the phone builds without Gradle or Xcode.
-const fs = require('node:fs');
-const path = require('node:path');
-const { resolveProjectPath, runCommand } = require('./runCommand');
+const {
+  EXPORT_DIRECTORY,
+  MAX_BYTECODE_SIZE_BYTES,
+  PLATFORMS,
+  readBundle,
+} = require('./phoneBundles');
+const { runCommand } = require('./runCommand');
 
-const PLATFORMS = ['android', 'ios'];
-const MAX_BYTECODE_SIZE_BYTES = 7_000_000;
-const EXPORT_DIRECTORY = 'dist/phone';
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/?(dev|__tests__|e2e|node_modules\/react-native-web)\//;
 
 function listBundleProblems(platform) {
-  const directory = resolveProjectPath(
-    EXPORT_DIRECTORY,
-    '_expo/static/js',
-    platform,
-  );
-  const bytecodePath = path.join(
-    directory,
-    fs.readdirSync(directory).find(name => name.endsWith('.hbc')),
-  );
-  const { size } = fs.statSync(bytecodePath);
-  const { sources } = JSON.parse(fs.readFileSync(`${bytecodePath}.map`));
+  const { size, sourceMap } = readBundle(platform);
+  const { sources } = sourceMap;
   console.log(
     `${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode from ${sources.length} modules`,
   );
