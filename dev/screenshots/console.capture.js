@@ -65,6 +65,11 @@ async function captureCollections(page, capture) {
   await capture('album-details');
   await getLink(page, 'Videos').click();
   await capture('album-videos');
+  await getLink(page, 'Tracks').click();
+  await getLink(page, 'Hanuman Chalisa').click();
+  await page.locator('.detail-header a[href^="/console/movies/"]').click();
+  await getLink(page, 'Videos').click();
+  await capture('movie-videos');
 }
 
 async function captureDeities(page, capture) {
@@ -82,18 +87,16 @@ async function captureDeities(page, capture) {
 async function captureUploads(page, capture) {
   await openSection(page, 'Uploads');
   await capture('uploads');
-  await page
-    .getByLabel('Drop audio files')
-    .setInputFiles([
-      buildAudioFile('01 Jai Ganesh Deva.mp3', { durationSec: 1 }),
-      {
-        name: 'Notes.txt',
-        mimeType: 'text/plain',
-        buffer: Buffer.from('notes'),
-      },
-    ]);
+  await page.getByLabel('Drop audio files').setInputFiles([
+    buildAudioFile('01 Jai Ganesh Deva.mp3', { durationSec: 1 }),
+    {
+      name: 'Notes.txt',
+      mimeType: 'text/plain',
+      buffer: Buffer.from('notes'),
+    },
+  ]);
   await getButton(page, 'Dismiss').waitFor();
-  await capture('uploads-failed');
+  await capture('uploads-failed', { fullPage: true });
   await getButton(page, 'Dismiss').click();
 }
 

@@ -25,8 +25,8 @@ async function openSection(page, name) {
 }
 
 /** Returns an untagged MP3 tone for `setInputFiles`. */
-function buildAudioFile(name, { durationSec = 30, frequencyHz = 440 } = {}) {
-  const source = `sine=frequency=${frequencyHz}:duration=${durationSec}`;
+function buildAudioFile(name, { durationSec = 30 } = {}) {
+  const source = `sine=frequency=440:duration=${durationSec}`;
   const ffmpegArguments = [
     '-v',
     'error',

@@ -1,6 +1,5 @@
 """Rendering of every console failure as a page, or as `{message}` for the console's scripts."""
 
-import errno
 import logging
 from collections.abc import Mapping
 from http import HTTPStatus
@@ -13,11 +12,11 @@ from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from manjira.console.formatting import format_sentence
 from manjira.console.pages import accepts_json, get_current_path, redirect_to, render_page
 from manjira.console.security import BodyTooLargeError, SignInRequiredError
 from manjira.error_handlers import DATABASE_UNAVAILABLE_ERRORS
 from manjira.errors import ServiceError
+from manjira.media.errors import STORAGE_FULL_ERRNOS
 
 logger = logging.getLogger(__name__)
 
@@ -58,12 +57,6 @@ def add_error_pages(app: FastAPI) -> None:
     app.exception_handler(Exception)(_render_unexpected_error)
 
 
-def describe_storage_error(error: OSError) -> str:
-    if error.errno in (errno.ENOSPC, errno.EDQUOT):
-        return "The server's disk is full, so the file wasn't saved. Free some space and try again."
-    return f"The server couldn't store the file: {error.strerror or error}."
-
-
 def _render_error(
     request: Request, status_code: int, message: str, headers: Mapping[str, str] | None = None
 ) -> Response:
@@ -101,9 +94,7 @@ async def _render_client_disconnect(request: Request, error: ClientDisconnect) -
 
 async def _render_service_error(request: Request, error: ServiceError) -> Response:
     message = _MESSAGES_BY_CODE.get(error.code) or _MESSAGES_BY_STATUS.get(error.status_code)
-    return _render_error(
-        request, error.status_code, message or format_sentence(error.message), error.headers
-    )
+    return _render_error(request, error.status_code, message or f"{error.message}.", error.headers)
 
 
 async def _render_validation_error(request: Request, error: RequestValidationError) -> Response:
@@ -125,7 +116,9 @@ async def _render_database_error(request: Request, error: Exception) -> Response
 
 async def _render_storage_error(request: Request, error: OSError) -> Response:
     logger.error("Cannot store an upload: %s", error)
-    return _render_error(request, HTTPStatus.SERVICE_UNAVAILABLE, describe_storage_error(error))
+    cause = "its disk is full" if error.errno in STORAGE_FULL_ERRNOS else error.strerror
+    message = f"The server couldn't store the file: {cause}."
+    return _render_error(request, HTTPStatus.SERVICE_UNAVAILABLE, message)
 
 
 async def _render_unexpected_error(request: Request, error: Exception) -> Response:

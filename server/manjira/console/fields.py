@@ -12,12 +12,11 @@ from wtforms.validators import DataRequired, Length, NumberRange, Optional, Vali
 
 from manjira.catalogue.collection_service import CollectionKind
 from manjira.catalogue.models import MAX_TITLE_LENGTH, Deity
-from manjira.console.error_pages import describe_storage_error
 from manjira.console.formatting import format_sentence, get_language_name
 from manjira.ingest.fields import clean_text
 from manjira.languages import FEATURED_LANGUAGE_CODES, LANGUAGE_NAMES
 from manjira.media.artwork import check_image_size, store_artwork
-from manjira.media.errors import InvalidMediaError
+from manjira.media.errors import STORAGE_FULL_MESSAGE, InvalidMediaError
 
 MAX_ALTERNATIVE_NAME_COUNT = 30
 
@@ -63,7 +62,9 @@ def build_language_field(label: str, blank_label: str, **options: object) -> Sel
     return SelectField(label, choices=choices, coerce=clean_line, **options)
 
 
-class NumberField(IntegerField):
+class NumberField(IntegerField):  # type: ignore[misc]
+    data: int | None
+
     def __init__(self, label: str, minimum: int, maximum: int, **options: object) -> None:
         self._message = f"Enter a whole number from {minimum} to {maximum}."
         range_validator = NumberRange(minimum, maximum, self._message)
@@ -87,7 +88,7 @@ class ReferenceField:
         raise NotImplementedError
 
 
-class DeityField(ReferenceField, SelectField):
+class DeityField(ReferenceField, SelectField):  # type: ignore[misc]
     def __init__(self, label: str, blank_label: str, **options: object) -> None:
         super().__init__(label, coerce=parse_uuid, choices=[("", blank_label)], **options)
 
@@ -99,7 +100,7 @@ class DeityField(ReferenceField, SelectField):
         self.choices += db.info["deity_choices"]
 
 
-class CollectionField(ReferenceField, HiddenField):
+class CollectionField(ReferenceField, HiddenField):  # type: ignore[misc]
     """An album's or a movie's id, which the page's picker finds by search."""
 
     def __init__(self, label: str, kind: CollectionKind, **options: object) -> None:
@@ -124,12 +125,13 @@ class CollectionField(ReferenceField, HiddenField):
             return None
 
 
-class ArtworkField(Field):
+class ArtworkField(Field):  # type: ignore[misc]
     """An artwork hash. The page submits the current hash, then a file that may replace it.
 
     The file is stored at once, so that a form with an error elsewhere keeps the new image.
     """
 
+    data: str | None
     has_storage_error = False
 
     def process_formdata(self, values: list[str | UploadFile]) -> None:
@@ -144,13 +146,11 @@ class ArtworkField(Field):
             check_image_size(upload.size or 0)
             return store_artwork(upload.file.read())
         except InvalidMediaError as error:
+            self.has_storage_error = str(error) == STORAGE_FULL_MESSAGE
             raise ValueError(format_sentence(str(error))) from error
-        except OSError as error:
-            self.has_storage_error = True
-            raise ValueError(describe_storage_error(error)) from error
 
 
-class NameListField(Field):
+class NameListField(Field):  # type: ignore[misc]
     """Distinct names, typed with commas or line breaks between them."""
 
     widget = widgets.TextArea()

@@ -2,6 +2,7 @@
 
 from datetime import UTC, date, datetime, timedelta
 
+from manjira.ingest.errors import NO_LANGUAGE_MESSAGE
 from manjira.languages import LANGUAGE_NAMES
 
 _AGE_UNITS = {"day": timedelta(days=1), "hour": timedelta(hours=1), "minute": timedelta(minutes=1)}
@@ -39,6 +40,13 @@ def format_age(timestamp: datetime) -> str:
 def format_sentence(message: str) -> str:
     """Capitalise and punctuate one of the media and import modules' messages."""
     return f"{message[:1].upper()}{message[1:].removesuffix('.')}."
+
+
+def format_failure_reason(reason: str) -> str:
+    """The importers' own advice about a missing language is for the command line."""
+    if reason == NO_LANGUAGE_MESSAGE:
+        return "The file's tags name no language. Choose one in the menu above, then retry."
+    return format_sentence(reason)
 
 
 def get_language_name(code: str) -> str:

@@ -45,7 +45,7 @@ MAX_TRACK_NUMBER = 9999
 MAX_EXTERNAL_ID = 2**31 - 1
 
 
-class ConsoleForm(Form):
+class ConsoleForm(Form):  # type: ignore[misc]
     # Digests of the values that the page first showed. A save writes only the fields that differ
     # from them, so it cannot undo what an import or another operator changed in the meantime.
     initial_digests = HiddenField()
@@ -90,7 +90,7 @@ def _digest_field(field: Field) -> str:
     return sha256(repr((field.short_name, field.data)).encode()).hexdigest()[:12]
 
 
-class SignInForm(Form):
+class SignInForm(Form):  # type: ignore[misc]
     email = EmailField("Email", [DataRequired("Enter your email.")], filters=[clean_line])
     password = PasswordField("Password", [DataRequired("Enter your password.")])
 
@@ -217,7 +217,7 @@ class UploadForm(ConsoleForm):
 
 
 class RetryForm(ConsoleForm):
-    language = build_language_field("Language for retries", "Same language")
+    language = build_language_field("Language for retries", "Language as before")
 
 
 class FilterForm(ConsoleForm):

@@ -25,6 +25,7 @@ _templates.filters.update(
     date=formatting.format_date,
     details=formatting.join_details,
     duration=formatting.format_duration,
+    failure=formatting.format_failure_reason,
     language_name=formatting.get_language_name,
     number=formatting.format_number,
     sentence=formatting.format_sentence,

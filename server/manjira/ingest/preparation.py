@@ -7,7 +7,7 @@ from typing import Any
 
 from manjira.catalogue.lyrics import MAX_LYRICS_LENGTH
 from manjira.ingest.decoding import decode_text
-from manjira.ingest.errors import InvalidItemError
+from manjira.ingest.errors import NO_LANGUAGE_MESSAGE, InvalidItemError
 from manjira.ingest.fields import build_name_key, parse_field
 from manjira.ingest.file_names import split_disc_number
 from manjira.ingest.media_loader import FileState, LoadedTags, MediaLoader
@@ -61,9 +61,7 @@ def _prepare_song(
     if not values.get("title"):
         raise InvalidItemError("the song has no title")
     if not values.setdefault("language", default_language):
-        raise InvalidItemError(
-            "no language is given; set it in the manifest, the tags, --language or the upload form"
-        )
+        raise InvalidItemError(NO_LANGUAGE_MESSAGE)
 
     cover_hash = None
     if item.album_cover_path:

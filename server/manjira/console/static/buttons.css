@@ -101,7 +101,7 @@ main > .segments {
   white-space: nowrap;
 }
 .segments a[aria-current] {
-  background: var(--surface);
+  background: light-dark(var(--surface), var(--accent-container));
   color: var(--text-primary);
   font-weight: 600;
 }

@@ -1,4 +1,4 @@
-/* Form fields, pickers and progress bars. */
+/* Form fields, filters and pickers. */
 
 .field-grid {
   display: grid;
@@ -26,6 +26,19 @@
 }
 ::placeholder {
   color: var(--text-secondary);
+}
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
+[aria-invalid='true']:focus-visible {
+  outline-color: var(--error);
+}
+::-webkit-search-cancel-button {
+  width: 1.125rem;
+  height: 1.125rem;
+  appearance: none;
+  background: url('clear.svg');
+  cursor: pointer;
 }
 textarea {
   display: block;
@@ -58,11 +71,37 @@ select {
   cursor: pointer;
 }
 .checkbox input {
-  width: 1.125rem;
-  height: 1.125rem;
+  display: grid;
+  width: 1.25rem;
+  height: 1.25rem;
   min-height: 0;
   margin: 0;
-  accent-color: var(--accent);
+  padding: 0;
+  border-radius: 6px;
+  outline-offset: 2px;
+  appearance: none;
+  cursor: inherit;
+}
+.checkbox input:is(:checked, :indeterminate) {
+  border-color: var(--accent);
+  background: var(--accent);
+}
+.checkbox input::before {
+  place-self: center;
+  border: solid var(--on-accent);
+}
+.checkbox input:checked::before {
+  content: '';
+  width: 0.25rem;
+  height: 0.5rem;
+  margin-top: -2px;
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
+}
+.checkbox input:indeterminate::before {
+  content: '';
+  width: 0.625rem;
+  border-width: 2px 0 0;
 }
 
 .filters {
@@ -89,7 +128,7 @@ select {
   border-radius: 999px;
 }
 .chip {
-  width: 9.75rem;
+  width: 10.75rem;
   padding-left: 1rem;
   font-size: 0.875rem;
 }
@@ -125,90 +164,6 @@ select {
 .picker [role='option']:hover,
 .picker [aria-selected='true'] {
   background: var(--accent-container);
-}
-
-.artwork-field {
-  display: flex;
-  align-items: center;
-  gap: 1rem;
-}
-.artwork-field .artwork {
-  width: 5rem;
-}
-.artwork-field .checkbox {
-  padding: 0 0.5rem;
-}
-.artwork-field:has([name='remove_artwork']:checked) :is(img, canvas) {
-  display: none;
-}
-.file-button {
-  position: relative;
-  margin: 0;
-}
-.file-button:has(:focus-visible),
-.drop-zone:has(:focus-visible) {
-  outline: 2px solid var(--accent);
-  outline-offset: 2px;
-}
-.drop-zone {
-  position: relative;
-  display: flex;
-  flex: 1;
-  flex-direction: column;
-  align-items: center;
-  justify-content: center;
-  gap: 0.125rem;
-  margin: 0;
-  padding: 1.25rem 1rem;
-  border: 1.5px dashed var(--outline);
-  border-radius: 16px;
-  font-weight: 400;
-  text-align: center;
-}
-.drop-zone:hover,
-.drop-zone.is-dragging {
-  border-color: var(--accent);
-  background: color-mix(in srgb, var(--accent-container) 45%, transparent);
-}
-.drop-zone .icon {
-  box-sizing: content-box;
-  margin-bottom: 0.5rem;
-  padding: 0.75rem;
-  border-radius: 50%;
-  background: var(--accent);
-  color: var(--on-accent);
-}
-.drop-zone .summary-title {
-  white-space: normal;
-}
-/* The input covers the zone, so the browser itself accepts dropped files. */
-.drop-zone input {
-  position: absolute;
-  inset: 0;
-  height: 100%;
-  opacity: 0;
-  cursor: pointer;
-}
-progress {
-  display: block;
-  width: 100%;
-  height: 0.375rem;
-  margin-top: 0.25rem;
-  overflow: hidden;
-  border: 0;
-  border-radius: 999px;
-  appearance: none;
-  background: var(--tint);
-}
-progress::-webkit-progress-bar {
-  background: none;
-}
-progress::-webkit-progress-value {
-  border-radius: 999px;
-  background: var(--accent);
-}
-progress::-moz-progress-bar {
-  background: var(--accent);
 }
 
 @media (max-width: 36rem) {

@@ -1,6 +1,9 @@
 /** Confirmations, dialogs, filters, artwork previews and the warning about unsaved changes. */
 
 const PREVIEW_PIXELS = 240;
+const DOUBLE_SUBMIT_INTERVAL_MS = 2000;
+
+const submitTimes = new WeakMap();
 
 /** Resolves with whether the operator confirmed. */
 export function requestConfirmation({ title, message, label }) {
@@ -77,7 +80,21 @@ function warnAboutUnsavedChanges(form) {
   });
 }
 
+/** A double click would otherwise create a row twice. */
+function preventDoubleSubmit(event) {
+  const form = event.target;
+  if (form.method !== 'post') {
+    return;
+  }
+  if (event.timeStamp - submitTimes.get(form) < DOUBLE_SUBMIT_INTERVAL_MS) {
+    event.preventDefault();
+  } else {
+    submitTimes.set(form, event.timeStamp);
+  }
+}
+
 export function enhanceForms() {
+  document.addEventListener('submit', preventDoubleSubmit);
   document.addEventListener('click', handleClick);
   document.addEventListener('change', handleChange);
   document

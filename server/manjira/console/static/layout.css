@@ -152,6 +152,9 @@ main {
 .page-header {
   margin-bottom: 1.25rem;
 }
+.card-header {
+  min-height: 3.125rem;
+}
 .section-header {
   margin: 2rem 0 0.75rem;
 }
@@ -200,6 +203,12 @@ main {
   flex-wrap: wrap;
   align-items: center;
   gap: 0.5rem;
+}
+.sticky-actions {
+  position: sticky;
+  bottom: 0;
+  padding: 0.875rem 0;
+  background: var(--background);
 }
 .actions-end {
   justify-content: flex-end;

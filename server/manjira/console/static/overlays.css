@@ -63,7 +63,25 @@
   margin: 0;
   padding: 0;
   border: 0;
-  accent-color: var(--accent);
+  appearance: none;
+  cursor: pointer;
+  background: linear-gradient(
+      to right,
+      var(--accent) var(--played, 0%),
+      var(--accent-container) 0
+    )
+    center / 100% 4px no-repeat;
+}
+.player-body ::-webkit-slider-thumb {
+  width: 0.875rem;
+  height: 0.875rem;
+  border-radius: 50%;
+  appearance: none;
+  background: var(--accent);
+}
+.player-body ::-moz-range-thumb {
+  border: 0;
+  background: var(--accent);
 }
 
 dialog {

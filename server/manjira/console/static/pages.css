@@ -256,3 +256,14 @@
     padding: 1.375rem;
   }
 }
+@media (max-width: 36rem) {
+  .report-group header .actions {
+    flex: 1 1 100%;
+    gap: 0.375rem;
+  }
+  .report-group header .button {
+    flex: auto;
+    padding: 0 0.625rem;
+    font-size: 0.875rem;
+  }
+}

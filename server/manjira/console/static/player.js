@@ -17,6 +17,10 @@ export function enhancePlayer(player) {
     toggleButton.ariaPressed = songButton.ariaPressed = isPlaying;
     slider.max = audio.duration || 0;
     slider.value = audio.currentTime;
+    slider.style.setProperty(
+      '--played',
+      `${(100 * audio.currentTime) / audio.duration || 0}%`,
+    );
     slider.ariaValueText = formatTime(audio.currentTime);
     timeLabel.textContent = audio.error
       ? "Won't play. Try reloading."

@@ -41,9 +41,9 @@
       {% endfor %}
     </tbody>
   </table>
-  <div class="actions">
+  <div class="actions sticky-actions">
     <button class="button">Save order</button>
-    <span class="caption">Songs play by disc, then by track. Those without a number come last.</span>
+    <span class="caption">By disc, then track; songs without a number come last.</span>
   </div>
 </form>
 {{ ui.cursor_pagination(listing) }}

@@ -14,7 +14,7 @@
   {% for item in listing.items %}
   {% set is_withdrawn = item.song_count and not item.active_song_count %}
   {{ ui.card_link(section_url ~ "/" ~ item.id, item.id, item.artwork_url, item.title,
-    [item.language | language_name, item.year, "Withdrawn" if is_withdrawn else item.song_count | counted("song")], is_withdrawn) }}
+    [item.language | language_name, item.year if item.active_song_count else "Withdrawn" if is_withdrawn else "No songs"], is_withdrawn) }}
   {% endfor %}
 </div>
 {% elif filters.q.data or filters.language.data %}

@@ -12,7 +12,7 @@
 </header>
 <div class="columns columns-even">
   <form class="card stack" method="post" action="/console/featured/weekdays" data-warn-unsaved>
-    <h2>Every week</h2>
+    <header class="card-header"><h2>Every week</h2></header>
     {{ fields.hidden_inputs(form) }}
     {% for field in form if field.choices %}
     <div class="weekday">

@@ -42,9 +42,9 @@
 </div>
 {% endmacro %}
 
-{% macro artwork_input(field, item_id, hint="A square image works best.") %}
+{% macro artwork_input(field, item_id, hint="A square image works best.", inherited_url=none) %}
 <div class="artwork-field">
-  {{ ui.artwork(item_id, field.data and "/artwork/" ~ field.data, "card") }}
+  {{ ui.artwork(item_id, "/artwork/" ~ field.data if field.data else inherited_url, "card") }}
   <div>
     <input type="hidden" name="{{ field.name }}" value="{{ field.data or '' }}">
     <div class="actions">
@@ -77,7 +77,7 @@
 <label class="drop-zone">
   {{ ui.icon("upload") }}
   <span class="summary-title">{{ label }}</span>
-  <span class="caption">MP3, M4A, FLAC, Ogg or WAV, up to {{ limits.max_bytes // 1000000 }} MB and {{ limits.max_hours }} hours</span>
+  <span class="caption">MP3, M4A, FLAC, Ogg or WAV, up&nbsp;to&nbsp;{{ limits.max_bytes // 1000000 }}&nbsp;MB and {{ limits.max_hours }}&nbsp;hours</span>
   <input type="file" name="file" accept="{{ limits.extensions }}" data-max-bytes="{{ limits.max_bytes }}" {{ "multiple" if is_multiple }}>
 </label>
 <div class="upload-progress" hidden>

@@ -26,7 +26,7 @@
     <span class="summary-text">
       <span class="summary-title">{{ job.file_name }}</span>
       {% if job.status == "failed" %}
-      <span class="field-error">{{ job.failure_reason | sentence }}</span>
+      <span class="field-error">{{ job.failure_reason | failure }}</span>
       {% elif job.status == "running" %}
       <span class="caption">Preparing · {{ job.progress_percent }}%</span>
       <progress max="100" value="{{ job.progress_percent }}" aria-label="Preparing {{ job.file_name }}"></progress>

@@ -1,7 +1,7 @@
 {% extends "document.html" %}
 {% import "console/ui.html" as ui with context %}
 {% block head %}
-{% for name in ("layout", "buttons", "fields", "lists", "overlays", "pages") %}
+{% for name in ("layout", "buttons", "fields", "file_fields", "lists", "overlays", "pages") %}
 <link rel="stylesheet" href="/console/static/{{ name }}.css">
 {% endfor %}
 <script type="module" src="/console/static/console.js"></script>

@@ -17,7 +17,7 @@
     {% if has_actions or not is_open %}
     <form class="actions" method="post">
       {{ ui.csrf_input() }}
-      {% for status, label in (("in_progress", "Start"), ("rejected", "Reject"), ("resolved", "Resolve")) if is_open and status != report.status %}
+      {% for status, label in (("in_progress", "In progress"), ("rejected", "Reject"), ("resolved", "Resolve")) if is_open and status != report.status %}
       {{ status_button(report, status, label) }}
       {% else %}
       {{ status_button(report, "open", "Reopen") }}

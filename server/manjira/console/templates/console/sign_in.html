@@ -2,6 +2,8 @@
 {% import "console/ui.html" as ui with context %}
 {% import "console/fields.html" as fields with context %}
 {% block title %}Sign in to the console{% endblock %}
+{% block head %}{{ super() }}<link rel="stylesheet" href="/console/static/sign_in.css">{% endblock %}
+{% block body %}{{ super() }}{% include "rosette.html" %}{% endblock %}
 {% block content %}
 <h1>Catalogue console</h1>
 <p class="text-secondary">Sign in with your operator account.</p>

@@ -19,7 +19,7 @@
       {{ fields.input(form.deity_id) }}
       {{ fields.input(form.lyrics, "field-wide", rows=9) }}
     </div>
-    {{ fields.artwork_input(form.artwork_hash, song.id, "Without its own artwork, a song shows its album's or movie's.") }}
+    {{ fields.artwork_input(form.artwork_hash, song.id, "Without its own artwork, a song shows its album's or movie's.", song.artwork_url) }}
     <div class="actions"><button class="button">Save changes</button></div>
   </form>
   <aside class="stack">
