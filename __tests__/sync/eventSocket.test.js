@@ -40,16 +40,37 @@ test('sends the token in the first message, not in the URL', async () => {
   ]);
 });
 
-test.each([{ type: 'ready' }, { type: 'library', resource: 'playlists' }])(
-  'refetches on a $type event',
-  async event => {
-    server.playlist.name = 'Kirtan';
+test.each([
+  { type: 'ready', libraryUnchangedSec: 0 },
+  { type: 'library', resource: 'playlists' },
+])('refetches on a $type event', async event => {
+  server.playlist.name = 'Kirtan';
 
-    await receiveEvent(event);
+  await receiveEvent(event);
 
-    expect(getPlaylistName()).toBe('Kirtan');
-  },
-);
+  expect(getPlaylistName()).toBe('Kirtan');
+});
+
+test('skips the refetch when the library last changed before it was fetched', async () => {
+  await receiveEvent({ type: 'ready', libraryUnchangedSec: 3600 });
+
+  expect(server.fakeApi.findRequests('GET', '/me/playlists')).toHaveLength(1);
+});
+
+test('refetches an unchanged library whose last fetch failed', async () => {
+  const stopIntercepting = server.fakeApi.intercept(
+    'GET',
+    '/me/playlists',
+    () => null,
+  );
+  device = createTestServices({ fakeApi: server.fakeApi });
+  await jest.advanceTimersByTimeAsync(10_000);
+  stopIntercepting();
+
+  await receiveEvent({ type: 'ready', libraryUnchangedSec: 3600 });
+
+  expect(getPlaylistName()).toBe('Aarti');
+});
 
 test('an event during the first fetch is not missed', async () => {
   const { fakeApi, playlist } = server;

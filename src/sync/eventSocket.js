@@ -5,7 +5,7 @@ const HANDSHAKE_TIMEOUT_MS = 15_000;
 
 /**
  * Keeps a WebSocket to /me/events open between `open()` and `close()`. `onEvent` receives
- * `{type: 'ready'}` after each connection, since events before it were missed, and then
+ * `{type: 'ready', libraryUnchangedSec}` after each connection, since earlier events were missed, then
  * `{type: 'library', resource, changeId}` and `{type: 'reports'}`.
  */
 export function createEventSocket({

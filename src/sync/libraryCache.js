@@ -88,6 +88,12 @@ export function createLibraryCache({
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
 
+    hasFailedFetch: () =>
+      queryClient
+        .getQueryCache()
+        .findAll({ queryKey: ['library', userId] })
+        .some(query => query.state.status === 'error'),
+
     ensureLoaded: resource =>
       queryClient.query({
         ...buildQueryOptions(userId, resource),

@@ -4,6 +4,9 @@ import { createOutbox } from './outbox';
 import { createOutboxReplayer } from './outboxReplayer';
 import { projectResource, RESOURCES } from './projection';
 
+// The server records a change's time shortly before the change becomes visible.
+const COMMIT_MARGIN_MS = 10_000;
+
 /** Synchronises one user's library from sign-in until `stop()`, and publishes it to `store`. */
 export function startUserSync(userId, dependencies) {
   const { store, queryClient, networkStore, appState } = dependencies;
@@ -12,6 +15,8 @@ export function startUserSync(userId, dependencies) {
   const cache = createLibraryCache(storeOptions);
   const replayer = createOutboxReplayer({ ...dependencies, outbox, cache });
   const socket = createEventSocket({ ...dependencies, onEvent: handleEvent });
+
+  let refreshedAt = Date.now();
 
   function publishState() {
     const changes = outbox.getChanges();
@@ -26,6 +31,7 @@ export function startUserSync(userId, dependencies) {
   }
 
   function refreshLibrary() {
+    refreshedAt = Date.now();
     RESOURCES.forEach(resource => cache.refreshResource(resource));
   }
 
@@ -33,10 +39,18 @@ export function startUserSync(userId, dependencies) {
     queryClient.invalidateQueries({ queryKey: ['reports'] });
   }
 
-  function handleEvent({ type, resource, changeId }) {
+  /** A change between the last refresh and the socket's `ready` event produced no event. */
+  function mayHaveMissedChange(libraryUnchangedSec) {
+    const refreshAgeMs = Date.now() - refreshedAt + COMMIT_MARGIN_MS;
+    return cache.hasFailedFetch() || libraryUnchangedSec * 1000 <= refreshAgeMs;
+  }
+
+  function handleEvent({ type, resource, changeId, libraryUnchangedSec }) {
     if (type === 'ready') {
       replayer.replayOutbox();
-      refreshLibrary();
+      if (mayHaveMissedChange(libraryUnchangedSec)) {
+        refreshLibrary();
+      }
       refreshReports();
     } else if (type === 'reports') {
       refreshReports();

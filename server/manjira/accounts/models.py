@@ -23,6 +23,7 @@ class User(Base):
     display_name: Mapped[str]
     password_hash: Mapped[str]
     stream_quality: Mapped[StreamQuality] = mapped_column(server_default=StreamQuality.AUTO)
+    library_changed_at: Mapped[datetime] = mapped_column(server_default="epoch")
     created_at: Mapped[Timestamp]
 
 

@@ -14,9 +14,11 @@ import anyio
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
+from sqlalchemy import func, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from manjira.accounts.dependencies import Listener
+from manjira.accounts.models import User
 from manjira.accounts.tokens import TokenClaims, TokenPurpose, decode_token
 from manjira.config import get_settings
 from manjira.errors import UnauthorizedError
@@ -85,9 +87,19 @@ async def _forward_events(websocket: WebSocket, hub: EventHub, claims: TokenClai
             await websocket.send_text(event.model_dump_json(exclude_none=True))
 
     with hub.subscribe(claims.user_id) as events:
-        await forward_event(Event(type=EventType.READY))
+        ready_event = await run_in_threadpool(_build_ready_event, claims)
+        await websocket.send_text(ready_event.model_dump_json(exclude_none=True))
         async for event in events:
             await forward_event(event)
+
+
+def _build_ready_event(claims: TokenClaims) -> Event:
+    with Listener(claims.user_id, claims.session_id).open_reader() as db:
+        unchanged_for = db.scalar(
+            select(func.now() - User.library_changed_at).where(User.id == claims.user_id)
+        )
+    unchanged_sec = int(unchanged_for.total_seconds()) if unchanged_for else 0
+    return Event(type=EventType.READY, library_unchanged_sec=unchanged_sec)
 
 
 def _require_session(claims: TokenClaims) -> None:

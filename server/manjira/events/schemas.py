@@ -28,6 +28,8 @@ class Event(Schema):
     resource: LibraryResource | None = None
     # The write's Idempotency-Key, by which a device recognises its own change.
     change_id: str | None = None
+    # In `ready`: lets a device skip the refetch when its copy is newer than the last change.
+    library_unchanged_sec: int | None = None
 
 
 class ChannelMessage(Schema):

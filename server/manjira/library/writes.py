@@ -10,10 +10,11 @@ from uuid import UUID
 from fastapi import Depends, Header, Request
 from pydantic import BaseModel, JsonValue
 from pydantic_core import to_jsonable_python
-from sqlalchemy import delete, func
+from sqlalchemy import bindparam, delete, func, update
 from sqlalchemy.orm import Session
 
 from manjira.accounts.dependencies import CurrentListener, Listener
+from manjira.accounts.models import User
 from manjira.errors import InvalidInputError
 from manjira.events.publisher import publish_library_changed
 from manjira.events.schemas import LibraryResource
@@ -22,6 +23,13 @@ from manjira.library.models import IdempotencyRecord
 IDEMPOTENCY_RECORD_LIFETIME = timedelta(days=30)
 
 ParametersT = ParamSpec("ParametersT")
+
+_RECORD_CHANGE_TIME = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(library_changed_at=func.clock_timestamp())
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -47,6 +55,7 @@ class LibraryWrite:
                 return record.response
             response: JsonValue = to_jsonable_python(operation(db, user_id, *args, **kwargs))
             self._save_record(db, response)
+            db.execute(_RECORD_CHANGE_TIME, {"user_id": user_id})
         publish_library_changed(user_id, resource, self.idempotency_key)
         return response
 
