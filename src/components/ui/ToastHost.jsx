@@ -41,30 +41,40 @@ export function ToastHost() {
   const flashMessageRef = useRef(null);
   const isMotionReduced = useReducedMotion();
 
-  useEffect(
-    () =>
-      toasts.subscribe(({ message, action }) => {
-        AccessibilityInfo.announceForAccessibility(message);
-        flashMessageRef.current.showMessage({
-          message,
-          duration: action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-          action: action && {
-            label: action.label,
-            onPress: () => {
-              // Without a message, showMessage removes the toast at once, so the action cannot run twice.
-              flashMessageRef.current.showMessage(null);
-              action.onPress();
-            },
+  useEffect(() => {
+    // FlashMessage does not cancel its own auto-hide timer when it unmounts.
+    let hideTimeoutId;
+    const unsubscribe = toasts.subscribe(({ message, action }) => {
+      AccessibilityInfo.announceForAccessibility(message);
+      clearTimeout(hideTimeoutId);
+      hideTimeoutId = setTimeout(
+        () => flashMessageRef.current.hideMessage(),
+        action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+      );
+      flashMessageRef.current.showMessage({
+        message,
+        action: action && {
+          label: action.label,
+          onPress: () => {
+            clearTimeout(hideTimeoutId);
+            // Without a message, showMessage removes the toast at once, so the action cannot run twice.
+            flashMessageRef.current.showMessage(null);
+            action.onPress();
           },
-        });
-      }),
-    [toasts],
-  );
+        },
+      });
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(hideTimeoutId);
+    };
+  }, [toasts]);
 
   return (
     <FlashMessage
       ref={flashMessageRef}
       position="bottom"
+      autoHide={false}
       animated={!isMotionReduced}
       canRegisterAsDefault={false}
       MessageComponent={Toast}
