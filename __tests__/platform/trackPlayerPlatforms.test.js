@@ -6,9 +6,9 @@ import {
   setNativePlayWhenReady,
 } from '../support/fakeTrackPlayer';
 
-import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { SUPPRESSION_TIMEOUT_MS } from '../../src/platform/trackPlayer/suppression';
 import { buildSongs } from '../support/builders';
 import { disk } from '../support/fakeFileSystem';
 import {
@@ -23,6 +23,10 @@ async function emitDuck(payload) {
   emitNativeEvent('remote-duck', payload);
   await flushPromises();
 }
+
+/** During a call, Android sends no event at all. */
+const startAndroidCall = () =>
+  jest.advanceTimersByTimeAsync(SUPPRESSION_TIMEOUT_MS);
 
 function defineAndroidTests() {
   test('lets ExoPlayer wait for 5 seconds of audio and handle interruptions', async () => {
@@ -42,6 +46,44 @@ function defineAndroidTests() {
     expect(native.tracks[1].url).toMatch(/^https:/);
     expect(disk.downloadedUrls).toEqual([]);
   });
+
+  test('shows a call as a pause, and leaves ExoPlayer to resume', async () => {
+    const { getState } = await startNativePlayback();
+
+    await startAndroidCall();
+
+    expect([getState().status, native.playWhenReady]).toEqual(['paused', true]);
+  });
+
+  test('shows playback again when the call ends', async () => {
+    const { getState, advanceTo } = await startNativePlayback();
+    await startAndroidCall();
+
+    await advanceTo(1);
+
+    expect(getState().status).toBe('playing');
+  });
+
+  test('stays paused when play is pressed during a call', async () => {
+    const { getState, playback } = await startNativePlayback();
+    await startAndroidCall();
+    native.isAudioFocusDenied = true;
+
+    await playback.togglePlayback();
+    await flushPromises();
+
+    expect(getState().status).toBe('paused');
+  });
+
+  test('does not take steady progress for a call', async () => {
+    const { getState, advanceTo } = await startNativePlayback();
+
+    await jest.advanceTimersByTimeAsync(SUPPRESSION_TIMEOUT_MS - 1);
+    await advanceTo(2);
+    await jest.advanceTimersByTimeAsync(SUPPRESSION_TIMEOUT_MS - 1);
+
+    expect(getState().status).toBe('playing');
+  });
 }
 
 function defineIosTests() {
@@ -50,18 +92,17 @@ function defineIosTests() {
     expect([native.state, getState().status]).toEqual(['paused', 'loading']);
 
     native.initialBufferSec = 5;
+    await jest.advanceTimersByTimeAsync(1000);
 
-    await waitFor(() => expect(getState().status).toBe('playing'));
+    expect(getState().status).toBe('playing');
   });
 
   test('a pause while buffering cancels the start', async () => {
-    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
     const { playback } = await startNativePlayback({ initialBufferSec: 1 });
 
     await playback.pause();
     native.initialBufferSec = 30;
     await jest.advanceTimersByTimeAsync(1000);
-    jest.useRealTimers();
 
     expect(native.playWhenReady).toBe(false);
   });
@@ -104,6 +145,40 @@ function defineIosTests() {
     await emitDuck({ paused: true, permanent: true });
 
     expect(native.state).toBe('paused');
+  });
+
+  test('retries when AVPlayer pauses just before it reports a failure', async () => {
+    const { advanceTo } = await startNativePlayback();
+    await advanceTo(42);
+    setNativePlayWhenReady(false);
+    await flushPromises();
+
+    failNativeTrack();
+    await flushPromises();
+
+    expect(native).toMatchObject({ state: 'playing', position: 42 });
+  });
+
+  test('stays paused after a failure long after headphones were unplugged', async () => {
+    await startNativePlayback();
+    setNativePlayWhenReady(false);
+    await flushPromises();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    failNativeTrack();
+    await flushPromises();
+
+    expect(native.playWhenReady).toBe(false);
+  });
+
+  test('a repeated song that ends as it is paused stays paused', async () => {
+    const { playback, finishTrack } = await startNativePlayback();
+    playback.setRepeatMode('one');
+    await playback.pause();
+
+    await finishTrack();
+
+    expect(native.playWhenReady).toBe(false);
   });
 
   test('plays the next song from its download', async () => {

@@ -45,6 +45,30 @@ test('seeking back to the start does not add to the count', async () => {
   expect(getState().repeatCount.currentPlay).toBe(1);
 });
 
+test('seeking to the very end restarts the play without counting it', async () => {
+  const { playback, player, getState } = await startRepeating({
+    totalPlays: 3,
+  });
+  player.advanceTo(100);
+
+  await playback.seekTo(player.state.track.durationSec);
+
+  expect(player.state.positionSec).toBe(0);
+  expect(getState().repeatCount.currentPlay).toBe(1);
+});
+
+test('seeking to the very end of the last play finishes it', async () => {
+  const { playback, player, finishTrack } = await startRepeating({
+    totalPlays: 2,
+  });
+  await finishTrack();
+  const { durationSec } = player.state.track;
+
+  await playback.seekTo(durationSec);
+
+  expect(player.state.positionSec).toBe(durationSec);
+});
+
 test('repeats keep one URL even when the network changes', async () => {
   const { player, finishTrack, setNetwork } = await startRepeating({
     totalPlays: 3,

@@ -19,6 +19,8 @@ jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 export async function launchNativePlayback(nativeOverrides) {
   // The previous test's sign-out finishes before the player is replaced.
   await flushPromises();
+  // The fake sends progress only on request, which real timers would take for a suppression.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   resetNativePlayer();
   resetDisk();
   Object.assign(native, nativeOverrides);

@@ -14,6 +14,7 @@ import {
 import { createPlayControl } from './trackPlayer/playControl';
 import { forwardRemoteEvents } from './trackPlayer/remoteEvents';
 import { setUpPlayer } from './trackPlayer/setUpPlayer';
+import { watchSuppression } from './trackPlayer/suppression';
 
 const IS_IOS = Platform.OS === 'ios';
 
@@ -75,9 +76,7 @@ export function createTrackPlayerAdapter() {
     ) {
       const track = repeatTrack;
       repeatTrack = null;
-      Promise.all([TrackPlayer.seekTo(0), playControl.play()]).catch(() =>
-        emitTrackEvent(TrackEvent.failed),
-      );
+      playControl.rewind().catch(() => emitTrackEvent(TrackEvent.failed));
       activateTrack(track);
       return;
     }
@@ -111,6 +110,9 @@ export function createTrackPlayerAdapter() {
       playControl.detectSystemPause();
     }
   });
+  if (!IS_IOS) {
+    watchSuppression(() => emitTrackEvent(TrackEvent.suppressed));
+  }
 
   function setUp() {
     setUpPromise ??= setUpPlayer().catch(error => {

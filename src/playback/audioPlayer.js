@@ -40,6 +40,8 @@ export const TrackEvent = {
   playing: 'playing',
   /** Also carries `positionSec`, `bufferedSec` and `durationSec`. */
   progress: 'progress',
+  /** The system silenced the track and resumes it by itself, which `progress` shows. */
+  suppressed: 'suppressed',
   /** The track became active, through `load` or because the previous one ended. */
   activated: 'activated',
   /** The track ended with no next track. */

@@ -105,6 +105,7 @@ export function createRecovery({
     const entry = getCurrentEntry(store.getState());
     const track = driver.getActiveTrack();
     driver.discardTrack();
+    transport.revertRecentSystemPause();
     transport.setBuffering(true);
     // A stalled track, or the previous song if the load never began, could still make sound.
     driver.pause();

@@ -1,24 +1,16 @@
 import { SystemEvent } from './audioPlayer';
 
-/** iOS can report its own pause just before the interruption that caused it. */
-const INTERRUPTION_NOTICE_DELAY_MS = 1000;
-
 /** Returns the listener for `SystemEvent`s. Remote buttons run the app's own commands. */
 export function createSystemEventHandler({ commands, transport, sleepTimer }) {
-  let systemPausedAt = 0;
-
   function handleSystemPause() {
     if (transport.getPlayWhenReady()) {
-      systemPausedAt = Date.now();
       transport.pause('system');
     }
   }
 
   function handleInterruptionBegan() {
-    const wasJustPaused =
-      transport.getPauseReason() === 'system' &&
-      Date.now() - systemPausedAt < INTERRUPTION_NOTICE_DELAY_MS;
-    if (transport.getPlayWhenReady() || wasJustPaused) {
+    transport.revertRecentSystemPause();
+    if (transport.getPlayWhenReady()) {
       transport.pause('interruption');
     }
   }

@@ -40,6 +40,7 @@ export function createTrackEventHandler({
   }
 
   function handleProgress({ positionSec, bufferedSec, durationSec }) {
+    transport.setSuppressed(false);
     if (transport.isProgressReliable()) {
       progressStore.setState({
         positionSec,
@@ -63,6 +64,7 @@ export function createTrackEventHandler({
       transport.setBuffering(false);
       recordRecentSong();
     },
+    [TrackEvent.suppressed]: () => transport.setSuppressed(true),
     [TrackEvent.progress]: handleProgress,
     [TrackEvent.ended]: () => navigation.handleSongEnd(null),
     [TrackEvent.failed]: recovery.handleFailure,

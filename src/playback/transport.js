@@ -1,7 +1,10 @@
 import { playbackStrings } from '../strings/playback';
 import { getCurrentEntry } from './queue';
-import { planSongEnd } from './songEnd';
+import { planSongEnd, resolveSeekTarget } from './songEnd';
 import { INITIAL_PROGRESS } from './stores';
+
+/** iOS can report its own pause this long before the interruption or failure that caused it. */
+const PAUSE_CAUSE_DELAY_MS = 1000;
 
 /** Play, pause, seek and load for the current entry, and the `status` they produce. */
 export function createTransport({
@@ -13,7 +16,9 @@ export function createTransport({
 }) {
   let playWhenReady = false;
   let pauseReason = null;
+  let pausedAt = 0;
   let isBuffering = true;
+  let isSuppressed = false;
   let isServerUnreachable = false;
   let hasShownOfflineToast = false;
   let pendingSeekCount = 0;
@@ -26,7 +31,7 @@ export function createTransport({
       return 'paused';
     }
     if (!isBuffering) {
-      return 'playing';
+      return isSuppressed ? 'paused' : 'playing';
     }
     const isOffline = isServerUnreachable || !networkStore.getState().isOnline;
     return isOffline ? 'offline' : 'loading';
@@ -75,6 +80,7 @@ export function createTransport({
       return Promise.resolve();
     }
     playWhenReady = true;
+    isSuppressed = false;
     hasShownOfflineToast = false;
     if (!driver.hasTrack() || status === 'offline') {
       return load();
@@ -87,6 +93,7 @@ export function createTransport({
   function pause(reason = 'command') {
     playWhenReady = false;
     pauseReason = reason;
+    pausedAt = Date.now();
     const pausing = driver.pause();
     updateStatus();
     return pausing;
@@ -96,8 +103,10 @@ export function createTransport({
     if (!Number.isFinite(requestedSec)) {
       throw new RangeError(`positionSec must be finite, got ${requestedSec}`);
     }
-    const { durationSec } = progressStore.getState();
-    const positionSec = Math.min(Math.max(requestedSec, 0), durationSec);
+    const positionSec = resolveSeekTarget(requestedSec, {
+      durationSec: progressStore.getState().durationSec,
+      repeatCount: store.getState().repeatCount,
+    });
     progressStore.setState({ positionSec });
     pendingSeekCount += 1;
     await driver.seekTo(positionSec);
@@ -113,6 +122,12 @@ export function createTransport({
     syncNextTrack,
     getPlayWhenReady: () => playWhenReady,
     getPauseReason: () => (playWhenReady ? null : pauseReason),
+    /** Call for an event that explains a pause by the system just before it. Does not start the player. */
+    revertRecentSystemPause() {
+      playWhenReady ||=
+        pauseReason === 'system' &&
+        Date.now() - pausedAt < PAUSE_CAUSE_DELAY_MS;
+    },
     /** False while the player may still report a position from before a seek or load. */
     isProgressReliable: () => !isBuffering && pendingSeekCount === 0,
     /** Loads a newly selected entry. If it stays paused and no track is loaded, `play` loads it. */
@@ -125,6 +140,11 @@ export function createTransport({
     },
     setBuffering(value) {
       isBuffering = value;
+      isSuppressed = false;
+      updateStatus();
+    },
+    setSuppressed(value) {
+      isSuppressed = value;
       updateStatus();
     },
     markServerUnreachable() {

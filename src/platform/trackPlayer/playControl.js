@@ -83,6 +83,14 @@ export function createPlayControl({ onSystemPause }) {
       }
     },
 
+    /** AVPlayer stops at the end of a track, and stays stopped after a rewind. */
+    async rewind() {
+      await Promise.all([
+        TrackPlayer.seekTo(0),
+        request.isPlayIssued && issuePlay(),
+      ]);
+    },
+
     updateStartPosition(positionSec) {
       pendingStartSec = pendingStartSec === null ? null : positionSec;
     },
