@@ -91,6 +91,8 @@ class Song(CatalogueItem):
             postgresql_include=["language"],
             postgresql_where=text("status = 'withdrawn'"),
         ),
+        # Totalling one user's playlists reads up to 100,000 durations.
+        Index("ix_songs_duration", "id", postgresql_include=["duration_sec"]),
         Index("ix_songs_singer", "singer", *_NEWEST_ORDER, postgresql_where=_IS_ACTIVE),
         Index("ix_songs_deity", "deity_id", *_NEWEST_ORDER),
         Index("ix_songs_deity_language", "deity_id", "language", *_NEWEST_ORDER),

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from manjira.catalogue import schemas as catalogue_schemas
 from manjira.catalogue.models import Album, Movie, Song
 from manjira.catalogue.queries import SELECT_SONGS, SONG_ARTWORK_HASH, build_artwork_url
+from manjira.database import fetch_rows
 from manjira.errors import NotFoundError
 from manjira.library.models import Favourite, Playlist, PlaylistItem
 from manjira.library.schemas import PlaylistDetail, PlaylistSummary
@@ -82,7 +83,7 @@ def fetch_summary(db: Session, user_id: UUID, playlist_id: UUID) -> PlaylistSumm
 
 def fetch_detail(db: Session, user_id: UUID, playlist_id: UUID) -> PlaylistDetail:
     summary = fetch_summary(db, user_id, playlist_id)
-    songs = db.execute(_SELECT_PLAYLIST_SONGS, {"playlist_id": playlist_id}).mappings().all()
+    songs = fetch_rows(db, _SELECT_PLAYLIST_SONGS, {"playlist_id": playlist_id})
     return PlaylistDetail.model_validate({**dict(summary), "songs": songs})
 
 

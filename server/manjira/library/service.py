@@ -6,7 +6,7 @@ The caller holds the user's row lock, so a limit or duplicate check stays true u
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -32,6 +32,14 @@ from manjira.library.schemas import (
 
 # now() is the transaction's start, which precedes the wait for the user's lock.
 _CURRENT_TIME = func.clock_timestamp()
+
+_UPSERT_ITEMS = text("""
+    INSERT INTO playlist_items (playlist_id, song_id, position)
+    SELECT :playlist_id, song_id, ordinality - 1
+    FROM unnest(CAST(:song_ids AS uuid[])) WITH ORDINALITY AS song_id
+    ON CONFLICT (playlist_id, song_id) DO UPDATE SET position = excluded.position
+    WHERE playlist_items.position <> excluded.position
+""")
 
 
 def create_playlist(db: Session, user_id: UUID, request: CreatePlaylistRequest) -> PlaylistSummary:
@@ -78,17 +86,18 @@ def add_songs(
     playlist = _get_playlist(db, user_id, playlist_id)
     requested_ids = list(dict.fromkeys(request.song_ids))
     _require_songs(db, requested_ids)
-    positions = _fetch_positions(db, playlist_id)
-    new_ids = [song_id for song_id in requested_ids if song_id not in positions]
+    stored_ids = _fetch_song_ids(db, playlist_id)
+    duplicate_ids = set(stored_ids).intersection(requested_ids)
+    new_ids = [song_id for song_id in requested_ids if song_id not in duplicate_ids]
     if not new_ids:
         raise ConflictError("duplicate_song", "Every song in songIds is already in the playlist")
-    if len(positions) + len(new_ids) > MAX_PLAYLIST_SONG_COUNT:
+    if len(stored_ids) + len(new_ids) > MAX_PLAYLIST_SONG_COUNT:
         raise ConflictError("playlist_full", f"A playlist can hold {MAX_PLAYLIST_SONG_COUNT} songs")
-    _insert_at(db, playlist_id, positions, new_ids, request.index)
+    _insert_at(db, playlist_id, stored_ids, new_ids, request.index)
     return AddSongsResponse(
         playlist=_record_update(db, playlist),
         added_count=len(new_ids),
-        duplicate_count=len(requested_ids) - len(new_ids),
+        duplicate_count=len(duplicate_ids),
     )
 
 
@@ -102,11 +111,12 @@ def move_song(
     db: Session, user_id: UUID, playlist_id: UUID, song_id: UUID, request: MoveSongRequest
 ) -> PlaylistSummary:
     playlist = _get_playlist(db, user_id, playlist_id)
-    positions = _fetch_positions(db, playlist_id)
-    if positions.pop(song_id, None) is None:
+    stored_ids = _fetch_song_ids(db, playlist_id)
+    if song_id not in stored_ids:
         raise NotFoundError("Playlist song", song_id)
+    stored_ids.remove(song_id)
     _increment_version(playlist, request.version)
-    _insert_at(db, playlist_id, positions, [song_id], request.index)
+    _insert_at(db, playlist_id, stored_ids, [song_id], request.index)
     return _record_update(db, playlist)
 
 
@@ -160,37 +170,20 @@ def _require_songs(db: Session, song_ids: Collection[UUID]) -> None:
             raise NotFoundError("Song", song_id)
 
 
-def _fetch_positions(db: Session, playlist_id: UUID) -> dict[UUID, int]:
-    """Return each song's position, in playlist order."""
-    rows = db.execute(
-        select(PlaylistItem.song_id, PlaylistItem.position)
-        .filter_by(playlist_id=playlist_id)
-        .order_by(PlaylistItem.position)
-    )
-    return {row.song_id: row.position for row in rows}
+def _fetch_song_ids(db: Session, playlist_id: UUID) -> list[UUID]:
+    statement = select(PlaylistItem.song_id).filter_by(playlist_id=playlist_id)
+    return list(db.scalars(statement.order_by(PlaylistItem.position)))
 
 
 def _insert_at(
     db: Session,
     playlist_id: UUID,
-    positions: dict[UUID, int],
+    stored_ids: list[UUID],
     song_ids: list[UUID],
     index: int | None,
 ) -> None:
-    """Store `song_ids` at `index` (default: the end) among the songs in `positions`."""
-    ordered_ids = list(positions)
+    """Store `song_ids` at `index` (default: the end) among `stored_ids`, which are in order."""
+    ordered_ids = list(stored_ids)
     start = len(ordered_ids) if index is None else index
     ordered_ids[start:start] = song_ids
-    changed_rows = [
-        {"playlist_id": playlist_id, "song_id": song_id, "position": position}
-        for position, song_id in enumerate(ordered_ids)
-        if positions.get(song_id) != position
-    ]
-    statement = insert(PlaylistItem)
-    db.execute(
-        statement.on_conflict_do_update(
-            index_elements=[PlaylistItem.playlist_id, PlaylistItem.song_id],
-            set_={"position": statement.excluded.position},
-        ),
-        changed_rows,
-    )
+    db.connection().execute(_UPSERT_ITEMS, {"playlist_id": playlist_id, "song_ids": ordered_ids})
