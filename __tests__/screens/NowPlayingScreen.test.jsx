@@ -25,7 +25,7 @@ const buildChalisa = overrides =>
 const renderNowPlaying = (songs = [buildChalisa()]) =>
   renderPlayerScreen('NowPlaying', songs);
 const getSeekBar = () =>
-  screen.getByRole('slider', { name: 'Position in song' });
+  screen.getByRole('adjustable', { name: 'Position in song' });
 const getNativeSeekSlider = () =>
   screen.getByTestId('seek-slider', { includeHiddenElements: true });
 const fireSliderEvent = (eventName, value) =>
@@ -156,7 +156,7 @@ describe('sliders', () => {
     const { platform } = await renderNowPlaying();
 
     await runAccessibilityAction(
-      screen.getByRole('slider', { name: 'Volume' }),
+      screen.getByRole('adjustable', { name: 'Volume' }),
       'decrement',
     );
 

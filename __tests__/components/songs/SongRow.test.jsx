@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { SongRow } from '../../../src/components/songs/SongRow';
+import { commonStrings } from '../../../src/strings/common';
 import { buildSong } from '../../support/builders';
 import { renderWithServices } from '../../support/render';
 
@@ -65,8 +66,9 @@ test('does not render again on a progress tick', async () => {
 test('offers the song actions to screen readers when it has no menu button', async () => {
   renderWithServices(<SongRow song={song} trailing={null} />);
 
+  // VoiceOver reads an action's name, not its label.
   fireEvent(getRow(), 'accessibilityAction', {
-    nativeEvent: { actionName: 'openMenu' },
+    nativeEvent: { actionName: commonStrings.songActions(song.title) },
   });
 
   expect(

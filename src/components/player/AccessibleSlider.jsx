@@ -31,7 +31,8 @@ export function AccessibleSlider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait, so VoiceOver could not change the value.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
