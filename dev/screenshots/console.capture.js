@@ -109,7 +109,7 @@ async function captureReports(page, capture) {
 }
 
 // The variants share the list of uploads.
-test.describe.configure({ mode: 'default' });
+test.describe.configure({ mode: 'default', timeout: 180_000 });
 
 for (const [variantName, options] of Object.entries(VARIANTS)) {
   test.describe(variantName, () => {

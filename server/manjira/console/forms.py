@@ -217,7 +217,7 @@ class UploadForm(ConsoleForm):
 
 
 class RetryForm(ConsoleForm):
-    language = build_language_field("Language for retries", "Language as before")
+    language = build_language_field("Language for retries", "Same language")
 
 
 class FilterForm(ConsoleForm):

@@ -3,6 +3,7 @@ import errno
 import pytest
 
 from manjira.catalogue.models import Song
+from manjira.database import open_reader
 from manjira.ingest import uploads
 from manjira.ingest.models import UploadJob
 from manjira.ingest.upload_processing import process_next_job
@@ -95,6 +96,26 @@ def test_retry_with_a_language_adds_the_song(console, failed_job_id, path):
     process_next_job()
 
     assert fetch_one().language == "mr"
+
+
+def test_retrying_all_keeps_the_language_of_a_job_that_failed_otherwise(console):
+    upload_file(console, content=b"damaged", language="ta")
+    process_next_job()
+
+    console.post("/uploads/retry", {"retry-language": "mr"})
+
+    with open_reader() as db:
+        [job] = uploads.list_upload_jobs(db)
+    assert (job.status, job.language) == ("queued", "ta")
+
+
+def test_retrying_all_leaves_replacement_audio_alone(console):
+    response = upload_file(console, f"/songs/{create_test_song().id}/audio", content=b"damaged")
+    process_next_job()
+
+    console.post("/uploads/retry")
+
+    assert fetch_row(UploadJob, response.json()["jobId"]).status == "failed"
 
 
 def test_failed_job_can_be_dismissed(console, failed_job_id):

@@ -24,7 +24,8 @@ from manjira.console.security import OperatorFormData
 from manjira.database import open_reader, open_transaction
 from manjira.errors import InvalidInputError
 from manjira.ingest import tasks, uploads
-from manjira.ingest.models import PENDING_UPLOAD_STATUSES, UploadJob, UploadStatus
+from manjira.ingest.errors import NO_LANGUAGE_MESSAGE
+from manjira.ingest.models import PENDING_UPLOAD_STATUSES, UploadJob, UploadKind, UploadStatus
 from manjira.ingest.tags import AUDIO_EXTENSIONS
 from manjira.media.audio import MAX_AUDIO_BYTES, MAX_DURATION_SEC
 
@@ -90,14 +91,22 @@ def upload_replacement_audio(
 
 @router.post("/uploads/retry")
 def retry_failed_jobs(request: Request, form_data: OperatorFormData) -> Response:
-    with open_reader() as db:
+    """Leave replacement audio out, since a later replacement may have superseded it."""
+    with open_transaction() as db:
+        language = _parse_retry_language(db, form_data)
         jobs = uploads.list_upload_jobs(db, statuses=[UploadStatus.FAILED], limit=MAX_RETRY_COUNT)
-    return _retry_jobs(request, form_data, [job.id for job in jobs])
+        new_song_jobs = [job for job in jobs if job.kind is UploadKind.NEW_SONG]
+        for job in new_song_jobs:
+            lacks_language = job.failure_reason == NO_LANGUAGE_MESSAGE
+            uploads.retry_upload_job(db, job.id, language=language if lacks_language else None)
+    return _restart_jobs(request, len(new_song_jobs))
 
 
 @router.post("/uploads/{job_id}/retry")
 def retry_job(request: Request, job_id: UUID, form_data: OperatorFormData) -> Response:
-    return _retry_jobs(request, form_data, [job_id])
+    with open_transaction() as db:
+        uploads.retry_upload_job(db, job_id, language=_parse_retry_language(db, form_data))
+    return _restart_jobs(request, 1)
 
 
 @router.post("/uploads/{job_id}/dismiss")
@@ -146,13 +155,15 @@ def _start_job(request: Request, job: UploadJob, return_path: str) -> Response:
     return redirect_to(request, return_path, "Upload received")
 
 
-def _retry_jobs(request: Request, form_data: FormData, job_ids: list[UUID]) -> Response:
-    with open_transaction() as db:
-        form = RetryForm(db, form_data, prefix="retry")
-        form.raise_if_invalid()
-        for job_id in job_ids:
-            uploads.retry_upload_job(db, job_id, language=form.language.data)
+def _parse_retry_language(db: Session, form_data: FormData) -> str | None:
+    form = RetryForm(db, form_data, prefix="retry")
+    form.raise_if_invalid()
+    language: str | None = form.language.data
+    return language
+
+
+def _restart_jobs(request: Request, job_count: int) -> Response:
     # A worker that finishes a job asks for the next, so one message starts them all.
     tasks.enqueue_upload_job()
-    toast = f"Retrying {format_count(len(job_ids), 'upload')}"
+    toast = f"Retrying {format_count(job_count, 'upload')}"
     return redirect_to(request, get_return_path(request, "/uploads"), toast)

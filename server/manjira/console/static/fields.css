@@ -166,6 +166,11 @@ select {
   background: var(--accent-container);
 }
 
+@media (max-width: 72rem) {
+  .search-field {
+    flex-basis: 100%;
+  }
+}
 @media (max-width: 36rem) {
   .field-grid {
     grid-template-columns: minmax(0, 1fr);

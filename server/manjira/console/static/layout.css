@@ -205,6 +205,7 @@ main {
   gap: 0.5rem;
 }
 .sticky-actions {
+  flex-wrap: nowrap;
   position: sticky;
   bottom: 0;
   padding: 0.875rem 0;

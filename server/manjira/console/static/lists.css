@@ -274,6 +274,12 @@ a.cell-line:hover {
 }
 
 @media (max-width: 72rem) {
+  .length-cell {
+    display: none;
+  }
+  .album-cell {
+    width: 22%;
+  }
   .cover-grid {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
