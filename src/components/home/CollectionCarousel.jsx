@@ -84,7 +84,8 @@ function CarouselPages({ entries }) {
         renderItem={renderPage}
         loop={false}
         itemSize={pageWidth}
-        renderWindowSize={5}
+        // The current page and two more. Each rendered cover competes with audio for bandwidth.
+        renderWindowSize={3}
         animation={PAGE_ANIMATION}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setPageIndex}
