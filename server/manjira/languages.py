@@ -1,5 +1,7 @@
 """ISO 639-1 language codes."""
 
+import re
+
 import pycountry
 
 # The languages that the app offers as filters. Songs may have any ISO 639-1 code.
@@ -14,6 +16,20 @@ LANGUAGE_NAMES: dict[str, str] = {
     if hasattr(language, "alpha_2")
 } | _COMMON_NAMES
 
+_OTHER_NAMES = {
+    "bn": "bangla বাংলা",
+    "gu": "gujrati ગુજરાતી",
+    "hi": "हिन्दी हिंदी",
+    "kn": "ಕನ್ನಡ",
+    "ml": "മലയാളം",
+    "mr": "मराठी",
+    "pa": "ਪੰਜਾਬੀ",
+    "sa": "संस्कृत संस्कृतम्",
+    "ta": "தமிழ்",
+    "te": "తెలుగు",
+}
+_LOCALE_REGION = re.compile(r"(?<=^[a-z]{2})[-_][a-z]{2}$")
+
 _CODES_BY_ALIAS = {
     alias.casefold(): language.alpha_2
     for language in pycountry.languages
@@ -24,9 +40,9 @@ _CODES_BY_ALIAS = {
         language.name.removesuffix(" (macrolanguage)"),
         LANGUAGE_NAMES[language.alpha_2],
     )
-} | {"bangla": "bn"}
+} | {name: code for code, names in _OTHER_NAMES.items() for name in names.split()}
 
 
 def find_language_code(name_or_code: str) -> str | None:
-    """Return the ISO 639-1 code for "hi", "hin" or "Hindi" in any case, or None if unknown."""
-    return _CODES_BY_ALIAS.get(name_or_code.strip().casefold())
+    """Return the ISO 639-1 code for "hi", "hin", "hi-IN", "Hindi" or "हिन्दी", or None."""
+    return _CODES_BY_ALIAS.get(_LOCALE_REGION.sub("", name_or_code.strip().casefold()))

@@ -14,6 +14,7 @@ from manjira.ingest.tags import AUDIO_EXTENSIONS
 _SYSTEM_DIRECTORY_NAMES = {"__MACOSX", "@eaDir", "$RECYCLE.BIN", "System Volume Information"}
 _UNSUPPORTED_AUDIO_EXTENSIONS = {".aac", ".aif", ".aiff", ".amr", ".ape", ".m4b", ".mp4", ".wma"}
 _FIRST_TRACK_PREFIX = re.compile(r"0*1\D")
+_MAX_TWO_DIGIT_TRACK = 99
 
 
 def scan_directory(root_directory: Path, *, media_directory: Path) -> ImportSource:
@@ -82,12 +83,13 @@ def _build_items(
         directory
     )
     is_numbered = any(_FIRST_TRACK_PREFIX.match(path.name) for path in audio_paths)
+    max_track_number = max(_MAX_TWO_DIGIT_TRACK, len(audio_paths)) if is_numbered else 0
     for path in audio_paths:
         yield SourceItem(
             label=_build_label(path, root_directory),
             audio_path=path,
             fallback_values=directory_values
-            | parse_file_stem(path.stem, has_numbered_siblings=is_numbered),
+            | parse_file_stem(path.stem, max_track_number=max_track_number),
             lyrics_path=file_finder.find_lyrics_file(path),
             album_directory=album_directory,
             album_cover_path=cover_path,

@@ -22,15 +22,17 @@ def split_disc_number(name: str) -> tuple[str, str | None]:
     return name, None
 
 
-def parse_file_stem(stem: str, *, has_numbered_siblings: bool = False) -> dict[str, str]:
+def parse_file_stem(stem: str, *, max_track_number: int = 0) -> dict[str, str]:
     """Return the title, and any disc and track number, in a name such as `03 - Shiv Aarti`.
 
     A number followed only by a space may belong to the title (`108 Names of Shiva`), so it is a
-    track number only with a leading zero or when `has_numbered_siblings` is true.
+    track number only with a leading zero or when it is at most `max_track_number`.
     """
     match = _TRACK_PREFIX.fullmatch(stem)
     if match is None or not (
-        has_numbered_siblings or match["track"].startswith("0") or match["separator"].strip(" _")
+        int(match["track"]) <= max_track_number
+        or match["track"].startswith("0")
+        or match["separator"].strip(" _")
     ):
         return {"title": stem.replace("_", " ")}
     values = {"title": match["title"].replace("_", " "), "track": match["track"]}

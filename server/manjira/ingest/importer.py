@@ -22,6 +22,8 @@ from manjira.ingest.sources import ImportSource, ItemMessage, SourceItem
 from manjira.ingest.writer import SongWriter
 
 BATCH_SIZE = 1000
+# A batch grows up to this size to include the rest of an album.
+MAX_BATCH_SIZE = 2000
 # While audio is being encoded, finished songs are committed this often.
 COMMIT_INTERVAL_SEC = 2
 # One unknown deity or damaged cover would otherwise be reported for thousands of songs.
@@ -68,17 +70,31 @@ def import_source(
     commit_deadline = time.monotonic() + COMMIT_INTERVAL_SEC
     with closing(_submit_items(source.items, media_loader, default_language)) as submissions:
         for item, future in submissions:
+            is_due = len(batch) >= BATCH_SIZE or time.monotonic() >= commit_deadline
+            if batch and is_due and not _continues_known_album(batch, item, future, known_files):
+                write_batch()
+                commit_deadline = time.monotonic() + COMMIT_INTERVAL_SEC
             try:
                 batch.append(future.result())
             except InvalidItemError as error:
                 report.failures.append(ItemMessage(item.label, str(error)))
                 on_progress(report)
-            if len(batch) >= BATCH_SIZE or (batch and time.monotonic() >= commit_deadline):
-                write_batch()
-                commit_deadline = time.monotonic() + COMMIT_INTERVAL_SEC
     if batch:
         write_batch()
     return report
+
+
+def _continues_known_album(
+    batch: Sequence[PreparedSong],
+    item: SourceItem,
+    future: Future[PreparedSong],
+    known_files: dict[str, FileState],
+) -> bool:
+    """A retitled album is recognised only when all of its songs are in one batch."""
+    album_title = batch[-1].values.get("album")
+    if not album_title or str(item.audio_path) not in known_files or len(batch) >= MAX_BATCH_SIZE:
+        return False
+    return future.exception() is None and future.result().values.get("album") == album_title
 
 
 def _submit_items(

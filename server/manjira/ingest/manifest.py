@@ -5,8 +5,10 @@ import unicodedata
 from collections.abc import Sequence
 from pathlib import Path
 
+from manjira.ingest.decoding import has_lost_letters
 from manjira.ingest.errors import InvalidItemError, InvalidSourceError
 from manjira.ingest.file_finder import LYRICS_EXTENSIONS, FileFinder
+from manjira.ingest.namesakes import find_namesake_warnings
 from manjira.ingest.sources import MAX_ITEM_COUNT, ImportSource, ItemMessage, SourceItem
 from manjira.ingest.spreadsheets import MAX_HEADER_ROW_NUMBER, iterate_rows
 
@@ -23,8 +25,6 @@ _COLUMNS_BY_HEADING = {
     "tracknumber": "track",
 }
 MAX_EXTERNAL_ID_LENGTH = 200
-# Excel's plain CSV writes one "?" for each character outside the Windows code page.
-_LOST_TEXT = re.compile(r"\A[?\s]*\?\?[?\s]*\Z|(?<![\w?])\?{3,}|\ufffd")
 _FORMULA_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 
 
@@ -46,6 +46,7 @@ def read_manifest(manifest_path: Path) -> ImportSource:
             source.failures.append(ItemMessage(label, str(error)))
         else:
             source.items.append(item)
+    source.warnings += find_namesake_warnings(source.items)
     return source
 
 
@@ -100,7 +101,7 @@ def _read_cells(row: list[str], columns: list[str | None]) -> dict[str, str]:
         column: cell.strip() for column, cell in zip(columns, padded_row, strict=False) if column
     }
     for column, cell in cells.items():
-        if _LOST_TEXT.search(cell):
+        if has_lost_letters(cell):
             raise InvalidItemError(
                 f'{column} "{cell[:40]}" lost its letters when the sheet was saved as plain CSV; '
                 'save the original as "CSV UTF-8" or .xlsx'

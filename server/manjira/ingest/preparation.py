@@ -6,7 +6,7 @@ from pathlib import Path
 from typing import Any
 
 from manjira.catalogue.lyrics import MAX_LYRICS_LENGTH
-from manjira.ingest.decoding import decode_text
+from manjira.ingest.decoding import decode_text, has_lost_letters
 from manjira.ingest.errors import NO_LANGUAGE_MESSAGE, InvalidItemError
 from manjira.ingest.fields import build_name_key, parse_field
 from manjira.ingest.file_names import split_disc_number
@@ -127,6 +127,8 @@ def _parse_tag_values(
     values = {}
     for field_name, text in texts.items():
         try:
+            if has_lost_letters(text):
+                raise InvalidItemError(f'{field_name} "{text[:40]}" has lost its letters')
             value = parse_field(field_name, text)
         except InvalidItemError as error:
             if field_name not in stated_values:

@@ -12,6 +12,7 @@ from itertools import islice
 from pathlib import Path
 
 import openpyxl
+from openpyxl.worksheet.worksheet import Worksheet
 
 from manjira.ingest.decoding import decode_text
 from manjira.ingest.errors import InvalidSourceError
@@ -20,6 +21,7 @@ MAX_MANIFEST_BYTES = 500_000_000
 MAX_HEADER_ROW_NUMBER = 100
 _DELIMITERS = ",;\t|"
 _UNSUPPORTED_EXTENSIONS = frozenset({".xls", ".xlsb", ".ods", ".numbers"})
+_MULTI_ROW_MERGE = re.compile(rb'mergeCell ref="[A-Z]+(\d+):[A-Z]+(?!\1")\d')
 
 HeaderPredicate = Callable[[Sequence[str]], bool]
 
@@ -72,14 +74,21 @@ def _iterate_workbook_rows(path: Path, is_header: HeaderPredicate) -> Iterator[l
     try:
         with zipfile.ZipFile(path) as archive:
             _check_size(sum(member.file_size for member in archive.infolist()))
+            has_merged_rows = _has_merged_rows(archive)
         # openpyxl warns about styles and extensions, which do not affect cell values.
         with (
             warnings.catch_warnings(action="ignore"),
-            closing(openpyxl.load_workbook(path, read_only=True, data_only=True)) as workbook,
+            # The read-only mode streams rows, but does not see merged cells.
+            closing(
+                openpyxl.load_workbook(path, read_only=not has_merged_rows, data_only=True)
+            ) as workbook,
         ):
             for sheet in workbook.worksheets:
-                # Some exporters declare a range smaller than their data.
-                sheet.reset_dimensions()
+                if has_merged_rows:
+                    _fill_merged_rows(sheet)
+                else:
+                    # Some exporters declare a range smaller than their data.
+                    sheet.reset_dimensions()
                 rows = ([_format_cell(value) for value in row] for row in sheet.values)
                 leading_rows = list(islice(rows, MAX_HEADER_ROW_NUMBER))
                 if sheet.sheet_state == "visible" and any(map(is_header, leading_rows)):
@@ -88,6 +97,20 @@ def _iterate_workbook_rows(path: Path, is_header: HeaderPredicate) -> Iterator[l
                     return
     except (zipfile.BadZipFile, KeyError, SyntaxError, ValueError) as error:
         raise InvalidSourceError(f"the manifest is not a readable XLSX file ({error})") from error
+
+
+def _has_merged_rows(archive: zipfile.ZipFile) -> bool:
+    sheet_names = (name for name in archive.namelist() if name.startswith("xl/worksheets/"))
+    return any(_MULTI_ROW_MERGE.search(archive.read(name)) for name in sheet_names)
+
+
+def _fill_merged_rows(sheet: Worksheet) -> None:
+    """Give each row of a merged cell, such as an album beside its songs, the cell's value."""
+    for cell_range in list(sheet.merged_cells.ranges):
+        value = sheet.cell(cell_range.min_row, cell_range.min_col).value
+        sheet.unmerge_cells(cell_range.coord)
+        for row_number in range(cell_range.min_row, cell_range.max_row + 1):
+            sheet.cell(row_number, cell_range.min_col, value)
 
 
 def _format_cell(value: object) -> str:

@@ -1,6 +1,7 @@
 """Reads ID3, MP4, Vorbis and RIFF INFO tags into one vocabulary: the manifest's column names."""
 
 import base64
+import re
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
@@ -15,6 +16,7 @@ from mutagen.oggopus import OggOpus
 from mutagen.oggvorbis import OggVorbis
 from mutagen.wave import WAVE
 
+from manjira.ingest.decoding import decode_mislabelled_utf8
 from manjira.ingest.errors import InvalidItemError
 from manjira.ingest.riff_info import read_riff_info
 from manjira.media.audio import check_audio_duration, check_audio_size
@@ -37,6 +39,10 @@ _TAG_KEYS_BY_FIELD = {
     "lyrics": ("sylt", "uslt", "©lyr", "lyrics", "unsyncedlyrics"),
 }
 _SYLT_MILLISECOND_FORMAT = 2
+# What CD rippers write for a disc that they cannot identify.
+_PLACEHOLDER = re.compile(
+    r"(?:audio ?)?track ?\d+|<?unknown(?: (?:album|artist|title))?>?(?: \(.*\))?", re.IGNORECASE
+)
 
 _RawTags = dict[str, list[str]]
 
@@ -74,10 +80,18 @@ def _select_values(raw_tags: _RawTags) -> dict[str, str]:
     values = {}
     for field_name, keys in _TAG_KEYS_BY_FIELD.items():
         for key in keys:
-            if texts := [text for text in raw_tags.get(key, []) if text.strip()]:
+            if texts := _clean_texts(raw_tags.get(key, [])):
                 values[field_name] = ", ".join(texts) if field_name == "singer" else texts[0]
                 break
     return values
+
+
+def _clean_texts(texts: list[str]) -> list[str]:
+    return [
+        decode_mislabelled_utf8(text)
+        for text in texts
+        if text.strip() and not _PLACEHOLDER.fullmatch(text.strip())
+    ]
 
 
 def _read_id3(tags: Any) -> tuple[_RawTags, bytes | None]:  # noqa: ANN401

@@ -94,6 +94,11 @@ class SongWriter:
                 new_rows.append(_build_new_row(match, values))
                 outcome = ImportOutcome.ADDED
             else:
+                if _has_new_identity(match):
+                    warnings.append(
+                        f'id "{match.record.external_id}" was the song "{song.title}", whose title '
+                        "and audio this row replaces; ids must be unique across all manifests"
+                    )
                 outcome = _update_song(db, match, values)
             _update_identity(match)
             if outcome is not ImportOutcome.UNCHANGED:
@@ -133,6 +138,14 @@ def _update_song(db: Session, match: MatchedSong, values: dict[str, object]) -> 
         replace_song_audio(db, song.id, audio.audio_hash, audio.duration_sec)
     has_new_values = apply_values(song, values)
     return ImportOutcome.UPDATED if has_new_audio or has_new_values else ImportOutcome.UNCHANGED
+
+
+def _has_new_identity(match: MatchedSong) -> bool:
+    """Only a manifest id matches a song whose titles and audio have both changed."""
+    record, prepared = match.record, match.prepared
+    return (
+        record.name_key != prepared.name_key and record.audio_hash != prepared.file_state.audio_hash
+    )
 
 
 def _update_identity(match: MatchedSong) -> None:

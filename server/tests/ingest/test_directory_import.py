@@ -86,6 +86,24 @@ def test_untagged_files_take_their_values_from_the_path(tmp_path):
     assert fetch_one(Album).title == "शिव भजन"
 
 
+def test_number_in_a_title_is_not_a_track_number_beside_numbered_files(tmp_path):
+    write_audio(tmp_path / "01 Shiv Aarti.mp3")
+    write_audio(tmp_path / "108 Names of Shiva.mp3")
+
+    import_directory(tmp_path)
+
+    assert [song.title for song in fetch_all()] == ["108 Names of Shiva", "Shiv Aarti"]
+
+
+def test_title_tag_without_its_letters_gives_way_to_the_file_name(tmp_path):
+    write_audio(tmp_path / "गणेश आरती.mp3", title="???? ????")
+
+    [warning] = import_directory(tmp_path).warnings
+
+    assert fetch_one().title == "गणेश आरती"
+    assert "has lost its letters" in warning.text
+
+
 def test_song_without_a_language_fails(tmp_path):
     write_audio(tmp_path / "a.mp3", title="Aarti", language="und")
 

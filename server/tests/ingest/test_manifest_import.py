@@ -114,3 +114,37 @@ def test_row_joins_an_existing_album_of_the_same_title(tmp_path):
     import_lines(tmp_path, "file,title,album", "a.mp3,Aarti,SANDHYA")
 
     assert fetch_one().album_id == album.id
+
+
+@pytest.mark.parametrize("language", ["mr-IN", "mr_in", "मराठी"])
+def test_language_may_be_a_locale_or_a_native_name(tmp_path, language):
+    import_lines(tmp_path, "file,title,language", f"a.mp3,Aarti,{language}")
+
+    assert fetch_one().language == "mr"
+
+
+def test_repeated_track_number_warns_once_for_its_album(tmp_path):
+    rows = ["a.mp3,A,Aartis,1", "a.mp3,B,Aartis,2", "a.mp3,C,Aartis,1", "a.mp3,D,Aartis,2"]
+
+    report = import_lines(tmp_path, "file,title,album,track", *rows)
+
+    [message] = format_messages(report.warnings)
+    assert message.startswith('Row 4: album "Aartis" already has track 1 in row 2')
+
+
+def test_movie_with_two_years_is_a_warning(tmp_path):
+    rows = ["a.mp3,A,Pukar,1975", "a.mp3,B,Pukar,1975.0", "a.mp3,C,Pukar,2006"]
+
+    report = import_lines(tmp_path, "file,title,movie,year", *rows)
+
+    [message] = format_messages(report.warnings)
+    assert message.startswith('Row 4: movie "Pukar" already has year 1975 in row 2')
+
+
+def test_id_that_moves_to_another_title_and_audio_is_a_warning(tmp_path):
+    write_audio(tmp_path / "b.mp3", frequency_hz=550)
+    import_lines(tmp_path, "id,file,title", "1,a.mp3,Aarti")
+
+    [warning] = import_lines(tmp_path, "id,file,title", "1,b.mp3,Dhun").warnings
+
+    assert warning.text.startswith('id "1" was the song "Aarti"')

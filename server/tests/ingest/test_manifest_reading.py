@@ -77,6 +77,21 @@ def test_xlsx_gives_the_clean_result(tmp_path, audio_path, year):
     assert read_only_row(tmp_path / "manifest.XLSX") == (audio_path, EXPECTED_VALUES)
 
 
+def test_merged_cell_applies_to_each_of_its_rows(tmp_path):
+    workbook = openpyxl.Workbook()
+    for row in [["Songs"], ["file", "title", "album"], ["audio/a.mp3", "A", "Sandhya"]]:
+        workbook.active.append(row)
+    for title in "BC":
+        workbook.active.append(["audio/a.mp3", title])
+    workbook.active.merge_cells("A1:C1")
+    workbook.active.merge_cells("C3:C4")
+    workbook.save(tmp_path / "manifest.xlsx")
+
+    items = read_manifest(tmp_path / "manifest.xlsx").items
+
+    assert [item.values["album"] for item in items] == ["Sandhya", "Sandhya", ""]
+
+
 def test_windows_code_page_is_read(tmp_path):
     path = write_manifest(tmp_path, "file,title", "audio/a.mp3,Meera’s Prayer", encoding="cp1252")
 

@@ -52,6 +52,18 @@ def test_retagged_album_keeps_its_id(tmp_path, song):
     assert (fetch_one(Album).id, fetch_one(Album).title) == (song.album_id, "Bhajan Sandhya")
 
 
+def test_album_is_renamed_across_a_batch_boundary(tmp_path, song, monkeypatch):
+    monkeypatch.setattr(importer, "BATCH_SIZE", 1)
+    write_audio(tmp_path / "album" / "b.mp3", title="Dhun", album="Sandhya")
+    import_directory(tmp_path)
+    write_audio(tmp_path / "album" / "a.mp3", title="Aarti", album="Prabhat")
+    write_audio(tmp_path / "album" / "b.mp3", title="Dhun", album="Prabhat")
+
+    import_directory(tmp_path)
+
+    assert (fetch_one(Album).id, fetch_one(Album).title) == (song.album_id, "Prabhat")
+
+
 def test_retagging_one_song_does_not_rename_its_album(tmp_path, song):
     write_audio(tmp_path / "album" / "b.mp3", title="Dhun", album="Sandhya")
     import_directory(tmp_path)

@@ -3,7 +3,7 @@ import base64
 import mutagen
 import pytest
 from mutagen.flac import Picture
-from mutagen.id3 import APIC, ID3, SYLT, TXXX, USLT, PictureType
+from mutagen.id3 import APIC, ID3, SYLT, TIT2, TXXX, USLT, PictureType
 from mutagen.mp4 import MP4Cover
 
 from manjira.ingest.file_names import parse_file_stem, split_disc_number
@@ -35,6 +35,19 @@ def test_tags_are_read_from_each_format(tmp_path, extension):
         "year": "2019",
         "track": "3",
     }
+
+
+def test_placeholder_tags_are_left_out(tmp_path):
+    tags = {"title": "Track 01", "artist": "Unknown artist", "album": "Unknown album (3/1/2009)"}
+
+    assert read_tags(write_audio(tmp_path / "a.mp3", **tags)).values == {}
+
+
+@pytest.mark.parametrize(("title", "encoding"), [("शिव आरती", "utf-8"), ("Café", "latin-1")])
+def test_latin_1_frame_may_hold_utf8(tmp_path, title, encoding):
+    frame = TIT2(encoding=0, text=title.encode(encoding).decode("latin-1"))
+
+    assert read_tags(write_id3_frames(tmp_path / "a.mp3", frame)).values == {"title": title}
 
 
 def test_front_cover_is_preferred(tmp_path):
