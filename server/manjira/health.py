@@ -13,6 +13,7 @@ class Health(Schema):
     status: Literal["ok"]
 
 
+@router.head("/health", include_in_schema=False)
 @router.get("/health")
 def check_health() -> Health:
     """Answers 503 without PostgreSQL. Listening works without Redis, so it is not checked."""

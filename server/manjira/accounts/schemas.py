@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import AfterValidator, EmailStr, Field
 
 from manjira.accounts.models import StreamQuality
@@ -10,6 +11,10 @@ from manjira.schemas import NormaliseText, Schema
 
 MAX_DISPLAY_NAME_LENGTH = 60
 MAX_EMAIL_LENGTH = 254
+
+# Staging and intranet installations deliver mail to these domains through their own SMTP_URL.
+SPECIAL_USE_DOMAIN_NAMES.remove("test")
+SPECIAL_USE_DOMAIN_NAMES.remove("local")
 
 
 def _check_password_rule(password: str) -> str:

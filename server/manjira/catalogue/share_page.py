@@ -16,7 +16,7 @@ from manjira.web.pages import render_page
 router = APIRouter(include_in_schema=False)
 
 
-@router.get("/share/songs/{song_id}")
+@router.api_route("/share/songs/{song_id}", methods=["GET", "HEAD"])
 def show_shared_song(song_id: str) -> HTMLResponse:
     # The id is parsed here so that a link cut short by a chat app gets a page, not a JSON error.
     try:

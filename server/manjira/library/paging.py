@@ -1,15 +1,13 @@
 from typing import Annotated
 
-from fastapi import Depends, Query
+from fastapi import Depends
 
 from manjira.pagination import PageRequest
-
-MAX_PAGE_SIZE = 500
+from manjira.parameters import MAX_PAGE_SIZE, PageCursor, PageLimit
 
 
 async def parse_page_request(
-    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
-    cursor: str | None = None,
+    limit: PageLimit = MAX_PAGE_SIZE, cursor: PageCursor = None
 ) -> PageRequest:
     """Default to the largest page, because a device keeps a copy of the whole library."""
     return PageRequest(limit, cursor)

@@ -11,7 +11,7 @@ import re
 from collections.abc import Callable
 from functools import lru_cache
 
-from manjira.search.romanisation import SANSKRIT
+from manjira.search.romanisation import ANY_LANGUAGE
 from manjira.search.scripts import BRAHMIC_WORD, Script, get_script
 from manjira.search.spelling import split_plain_words
 
@@ -24,6 +24,8 @@ _RULE_SOURCES: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     ("tion", "shan"),
     ("ck|c(?=[oulrt])|(?<=i)c$|q(?=[aeiou])|(?<=[aeiou])q", "k"),
     ("(?<=[aeiou])x", "ks"),
+    # IAST typed without its marks leaves a vocalic r between consonants: krsna, amrta.
+    ("(?<=[bdghkmnpstv])r(?=[dgnpst])", "ri"),
     # The regional readings of jña, and Tamil ḻa.
     ("^gn|^jn|[dgj]ny|jn(?=a)", "gy"),
     ("zh", "l"),
@@ -64,10 +66,10 @@ _COARSE_LETTERS = str.maketrans(_CONSONANT_CLASSES | {"e": "i", "y": "i"} | dict
 _SKELETON_LETTERS = str.maketrans(_CONSONANT_CLASSES | dict.fromkeys("aeiouy "))
 
 
-def build_phonetic_key(text: str, language: str = SANSKRIT) -> str:
+def build_phonetic_key(text: str, language: str = ANY_LANGUAGE) -> str:
     """Return the keys of the words of `text`, separated by spaces.
 
-    Read as Sanskrit, a word has the same vowels in every script.
+    Read as `ANY_LANGUAGE`, a word has the same vowels in every script.
     """
     words = _JOINED_SHRI.sub(r"\g<0> ", " ".join(split_plain_words(text, language))).split()
     return " ".join(filter(None, map(_build_word_key, words)))[:MAX_KEY_LENGTH].strip()
@@ -107,7 +109,12 @@ _HONORIFICS = frozenset(
     build_phonetic_key("shri shrimad shrimati smt ji pandit pt bhai lord").split()
 )
 # People add these to a query, as in "krishna bhajans by ...". In a title they are ordinary words.
-_GENERIC_WORDS = frozenset(build_phonetic_key("bhajan bhajans song songs by").split())
+_GENERIC_WORDS = frozenset(
+    build_phonetic_key(
+        "bhajan bhajans song songs by lyrics audio mp3 in devotional "
+        "hindi marathi gujarati punjabi tamil telugu bengali"
+    ).split()
+)
 # Balaji is a name of its own, not "bal" with an honorific.
 _JOINED_JI = re.compile(r"(?<=\w{3})(?<!bal)ji$")
 

@@ -7,7 +7,10 @@ from functools import lru_cache
 from manjira.search.scripts import BRAHMIC_WORD, Script, Syllable, get_script, split_syllables
 
 SANSKRIT = "sa"
+# ISO 639-2 for "multiple languages": the reading of a text whose language is unknown.
+ANY_LANGUAGE = "mul"
 
+_VOWEL_KEEPING_LANGUAGES = {SANSKRIT, ANY_LANGUAGE}
 _SCHWA_DELETING_SCRIPTS = {Script.DEVANAGARI, Script.BENGALI, Script.GURMUKHI, Script.GUJARATI}
 _DRAVIDIAN_SCRIPTS = {Script.TAMIL, Script.TELUGU, Script.KANNADA, Script.MALAYALAM}
 # A final cluster that ends in one of these keeps its vowel: krishna, mitra, satya.
@@ -16,6 +19,7 @@ _LABIALS = {"p", "ph", "b", "bh", "m"}
 _CONTINUANTS = {"y", "r", "l", "v", "ś", "ṣ", "s", "h"}
 _DANDAS = str.maketrans({"।": ".", "॥": "."})
 _SPACE_BEFORE_DANDA = re.compile(" +(?=[।॥])")
+_VERSE_NUMBER = re.compile(r" *[।॥]+ *(\d+) *[।॥]+")
 
 # Spelling rules are (pattern, replacement) pairs over ISO 15919, applied in order.
 _Rules = list[tuple[str, str]]
@@ -31,7 +35,7 @@ _SCRIPT_RULES: dict[Script, _Rules] = {
         ("ṅ(?!g)", "ng"),
         ("ṁ|n(?=ẏ)", ""),
     ],
-    Script.GURMUKHI: [],
+    Script.GURMUKHI: [("mm(?=r)", "m")],
     Script.GUJARATI: [("jñ", "gn"), ("ṁ", ""), *_VOCALIC_R_AS_RU],
     Script.ODIA: [("jñ", "gy"), ("^y", "j"), *_VOCALIC_R_AS_RU],
     # Tamil writes one letter for a voiced and a voiceless stop; the position selects the sound.
@@ -52,8 +56,9 @@ _SCRIPT_RULES: dict[Script, _Rules] = {
     Script.MALAYALAM: [("t+h?", "th"), ("ṟṟ", "ṭṭ"), ("nṟ", "nṭ"), ("ṅṅ", "ng"), ("ññ?", "nj")],
 }
 _LANGUAGE_RULES: dict[str | None, _Rules] = {
-    "mr": [("jñ", "dny"), *_VOCALIC_R_AS_RU],
-    SANSKRIT: [("jñ", "jn"), ("r̥", "ri")],
+    "mr": [("jñ", "dny"), ("ṁ", ""), *_VOCALIC_R_AS_RU],
+    SANSKRIT: [("jñ", "jn"), ("r̥", "ri"), ("ṁ", "m")],
+    ANY_LANGUAGE: [("jñ", "jn"), ("r̥", "ri")],
 }
 _COMMON_RULES: _Rules = [
     ("^māṁ$", "maa"),
@@ -74,7 +79,8 @@ def romanise_text(text: str, language: str | None = None) -> str:
     `language` is an ISO 639-1 code. Without it, Devanagari is read as Hindi; `"sa"` keeps every
     inherent vowel in any script.
     """
-    punctuated_text = _SPACE_BEFORE_DANDA.sub("", text).translate(_DANDAS)
+    numbered_text = _VERSE_NUMBER.sub(r" (\1)", text)
+    punctuated_text = _SPACE_BEFORE_DANDA.sub("", numbered_text).translate(_DANDAS)
     return BRAHMIC_WORD.sub(lambda match: _romanise_word(match[0], language), punctuated_text)
 
 
@@ -86,10 +92,11 @@ def _romanise_word(word: str, language: str | None) -> str:
         return ""
     if script is Script.GURMUKHI:
         _delete_final_short_vowel(syllables)
-    if script in _SCHWA_DELETING_SCRIPTS and language != SANSKRIT:
+    keeps_vowels = language in _VOWEL_KEEPING_LANGUAGES
+    if script in _SCHWA_DELETING_SCRIPTS and not keeps_vowels:
         _delete_schwas(syllables, script)
 
-    inherent_vowel = "o" if script is Script.BENGALI and language != SANSKRIT else "a"
+    inherent_vowel = "o" if script is Script.BENGALI and not keeps_vowels else "a"
     spelling = "".join(
         syllable.consonant
         + (inherent_vowel if syllable.has_inherent_vowel else syllable.vowel)
@@ -112,9 +119,11 @@ def _spell_nasal(
     """Return "ṁ" for a nasalised final vowel, which the spelling rules then resolve."""
     is_read_as_m = script in _DRAVIDIAN_SCRIPTS
     if following is None:
-        return "m" if is_read_as_m or syllable.has_inherent_vowel else "ṁ"
+        # In Marathi, a final anusvara only marks the inherent vowel as pronounced.
+        is_sanskrit_ending = syllable.has_inherent_vowel and language != "mr"
+        return "m" if is_read_as_m or is_sanskrit_ending else "ṁ"
     if following.consonant in _CONTINUANTS:
-        return "m" if is_read_as_m or language == SANSKRIT else "n"
+        return "m" if is_read_as_m or language in _VOWEL_KEEPING_LANGUAGES else "n"
     return "m" if following.consonant in _LABIALS else "n"
 
 

@@ -25,6 +25,11 @@ def test_registration_returns_a_working_access_token(client):
     assert response.json()["displayName"] == "Meera"
 
 
+@pytest.mark.parametrize("email", ["meera@staging.test", "meera@temple.local"])
+def test_email_may_be_on_a_private_domain(client, email):
+    assert register(client, email=email).status_code == 201
+
+
 def test_password_is_stored_as_a_bcrypt_hash(client):
     user_id = register(client).json()["user"]["id"]
 

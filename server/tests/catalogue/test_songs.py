@@ -22,6 +22,12 @@ def test_songs_are_listed_newest_first(api):
     assert list_titles(api, "/songs", sort="added") == ["Newer", "Older"]
 
 
+def test_empty_language_and_cursor_select_the_first_page_of_all_songs(api):
+    create_test_song("Aarti")
+
+    assert list_titles(api, "/songs", lang="", cursor="") == ["Aarti"]
+
+
 def test_withdrawn_song_is_not_listed(api):
     create_test_song(status=SongStatus.WITHDRAWN)
 

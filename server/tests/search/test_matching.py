@@ -112,3 +112,8 @@ def test_later_lines_are_not_matched(search_titles):
 )
 def test_nonsense_matches_nothing(search, query):
     assert search(query) == {"songs": [], "albums": [], "movies": []}
+
+
+@pytest.mark.parametrize("query", ["durga chalisa lyrics in hindi", "hindi durga devotional songs"])
+def test_language_and_format_words_are_optional(search_titles, query):
+    assert search_titles(query) == ["Durga Chalisa"]

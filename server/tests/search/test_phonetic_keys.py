@@ -8,13 +8,14 @@ from manjira.search.phonetic_keys import build_phonetic_key, strip_honorifics
 @pytest.mark.parametrize(
     "spellings",
     [
-        ["krishna", "Krushna", "kṛṣṇa", "krishn", "कृष्ण", "కృష్ణ", "ಕೃಷ್ಣ"],
+        ["krishna", "Krushna", "kṛṣṇa", "krsna", "krishn", "कृष्ण", "కృష్ణ", "ಕೃಷ್ಣ"],
         ["ganpati", "ganapathi", "गणपति", "ગણપતિ"],
         ["govind", "gobinda", "गोविंद", "ਗੋਬਿੰਦ"],
         ["lakshmi", "laxmi", "lakṣmī", "लक्ष्मी"],
         ["jai", "jay", "jaya", "जय"],
         ["gyan", "dnyan", "jñāna", "ज्ञान"],
         ["ayyappa", "aiyappa", "ஐயப்பா"],
+        ["amrit", "amrta", "अमृत", "ਅੰਮ੍ਰਿਤ"],
         ["om", "aum", "ॐ"],
         ["sai", "साईं", "సాయి"],
         ["narasimha", "narsinh", "नरसिंह"],

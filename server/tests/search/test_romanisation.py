@@ -64,6 +64,18 @@ def test_anusvara_follows_its_context(text, expected):
     assert romanise_text(text) == expected
 
 
+@pytest.mark.parametrize(
+    ("text", "language", "expected"),
+    [("हरिं गुरुं", "sa", "harim gurum"), ("माझं तुझें", "mr", "majha tujhe"), ("नहीं", "hi", "nahin")],
+)
+def test_final_anusvara_follows_the_language(text, language, expected):
+    assert romanise_text(text, language) == expected
+
+
+def test_verse_number_is_put_in_brackets():
+    assert romanise_text("लोक उजागर ॥१॥") == "lok ujagar (1)"
+
+
 def test_latin_text_is_unchanged():
     assert romanise_text("Śrī Rāma, 108 times! 🙏") == "Śrī Rāma, 108 times! 🙏"
 
