@@ -1,5 +1,7 @@
 """The ASGI application."""
 
+import gc
+
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.staticfiles import StaticFiles
@@ -64,4 +66,6 @@ def create_app() -> FastAPI:
     app.add_middleware(GZipMiddleware, compresslevel=4)
     # The console accepts uploads and sets its own limits.
     app.add_middleware(BodyLimitMiddleware, exempt_path_prefix=f"{CONSOLE_PATH}/")
+    # Traversing the start-up objects would pause every request for 100 ms at each full collection.
+    gc.freeze()
     return app

@@ -11,7 +11,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends, Request
-from fastapi.security import APIKeyQuery, HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import APIKeyQuery, HTTPBearer
 from sqlalchemy import Connection, Executable, Row, bindparam, select
 from sqlalchemy.orm import Session
 
@@ -58,19 +58,21 @@ class Listener:
         return row
 
 
-async def authenticate_access_token(
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> Listener:
-    claims = decode_token(TokenPurpose.ACCESS, credentials.credentials if credentials else None)
-    return Listener(claims.user_id, claims.session_id)
+# FastAPI resolves each level of dependencies anew for every request, so the security schemes
+# return the listener themselves instead of passing a token to a second dependency.
+class AccessTokenScheme(HTTPBearer):
+    async def __call__(self, request: Request) -> Listener:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        return _authenticate(TokenPurpose.ACCESS, credentials.credentials if credentials else None)
 
 
-async def authenticate_stream_token(
-    token: Annotated[str | None, Depends(APIKeyQuery(name="token", auto_error=False))],
-) -> Listener:
-    claims = decode_token(TokenPurpose.STREAM, token)
+class StreamTokenScheme(APIKeyQuery):
+    async def __call__(self, request: Request) -> Listener:  # type: ignore[override]
+        return _authenticate(TokenPurpose.STREAM, await super().__call__(request))
+
+
+def _authenticate(purpose: TokenPurpose, token: str | None) -> Listener:
+    claims = decode_token(purpose, token)
     return Listener(claims.user_id, claims.session_id)
 
 
@@ -78,6 +80,10 @@ async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 
 
-CurrentListener = Annotated[Listener, Depends(authenticate_access_token)]
-StreamListener = Annotated[Listener, Depends(authenticate_stream_token)]
+CurrentListener = Annotated[
+    Listener, Depends(AccessTokenScheme(scheme_name="HTTPBearer", auto_error=False))
+]
+StreamListener = Annotated[
+    Listener, Depends(StreamTokenScheme(name="token", scheme_name="APIKeyQuery", auto_error=False))
+]
 ClientAddress = Annotated[str, Depends(get_client_address)]

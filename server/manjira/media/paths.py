@@ -21,11 +21,15 @@ ARTWORK_PIXELS = {ArtworkSize.LIST: 160, ArtworkSize.CARD: 480, ArtworkSize.PLAY
 
 
 def get_audio_directory(audio_hash: str) -> Path:
-    return get_settings().media_directory.joinpath("audio", audio_hash[:2], audio_hash)
+    return get_stream_path(audio_hash, Bitrate.HIGH).parent
 
 
 def get_stream_path(audio_hash: str, bitrate: Bitrate) -> Path:
-    return get_audio_directory(audio_hash) / f"{bitrate.value}.mp3"
+    return get_settings().media_directory / get_relative_stream_path(audio_hash, bitrate)
+
+
+def get_relative_stream_path(audio_hash: str, bitrate: Bitrate) -> str:
+    return f"audio/{audio_hash[:2]}/{audio_hash}/{bitrate.value}.mp3"
 
 
 def get_artwork_directory(artwork_hash: str) -> Path:

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Path, Query, Request, Response
 
 from manjira.accounts.dependencies import StreamListener
 from manjira.errors import NotFoundError
@@ -20,6 +20,7 @@ router = APIRouter(tags=["media"])
     responses={status: {"content": {AUDIO_MEDIA_TYPE: {}}} for status in (200, 206)},
 )
 def stream_song(
+    request: Request,
     listener: StreamListener,
     song_id: UUID,
     bitrate: Annotated[Bitrate, Query(alias="q")] = Bitrate.HIGH,
@@ -27,9 +28,12 @@ def stream_song(
 ) -> Response:
     """Constant-bitrate MP3, with range requests. A URL with `v` always returns the same bytes."""
     audio_hash = get_playable_audio_hash(listener, song_id, audio_version)
-    return build_audio_response(audio_hash, bitrate, is_immutable=audio_version is not None)
+    return build_audio_response(
+        request, audio_hash, bitrate, is_immutable=audio_version is not None
+    )
 
 
+@router.head("/artwork/{artwork_hash}", include_in_schema=False)
 @router.get("/artwork/{artwork_hash}", responses={200: {"content": {ARTWORK_MEDIA_TYPE: {}}}})
 def get_artwork(
     artwork_hash: Annotated[str, Path(pattern=r"^[0-9a-f]{16,64}$")],

@@ -47,7 +47,14 @@ def test_each_bitrate_has_its_own_file(request_stream, song, bitrate, content):
 
 @pytest.mark.parametrize(
     ("byte_range", "start", "end"),
-    [("0-1", 0, 1), ("300000-", 300_000, 511_999), ("-128", 511_872, 511_999)],
+    [
+        ("0-1", 0, 1),
+        ("1000-263143", 1000, 263_143),
+        ("1000-400000", 1000, 400_000),
+        ("511000-600000", 511_000, 511_999),
+        ("300000-", 300_000, 511_999),
+        ("-128", 511_872, 511_999),
+    ],
 )
 def test_range_returns_exactly_those_bytes(request_stream, song, byte_range, start, end):
     response = request_stream(song.id, headers={"Range": f"bytes={byte_range}"})
@@ -57,8 +64,9 @@ def test_range_returns_exactly_those_bytes(request_stream, song, byte_range, sta
     assert response.content == HIGH_CONTENT[start : end + 1]
 
 
-def test_range_past_the_end_is_416(request_stream, song):
-    response = request_stream(song.id, headers={"Range": "bytes=512000-"})
+@pytest.mark.parametrize("byte_range", ["512000-", "512000-512001"])
+def test_range_past_the_end_is_416(request_stream, song, byte_range):
+    response = request_stream(song.id, headers={"Range": f"bytes={byte_range}"})
 
     assert (response.status_code, response.headers["Content-Range"]) == (416, "bytes */512000")
 

@@ -90,14 +90,14 @@ def save_song(request: Request, song_id: UUID, form_data: OperatorFormData) -> R
 
 
 @router.get("/{song_id}/audio")
-def stream_song(song_id: UUID, v: int | None = None) -> Response:
+def stream_song(request: Request, song_id: UUID, v: int | None = None) -> Response:
     """Withdrawn songs play too. A player that holds an earlier version `v` gets no more bytes."""
     statement = select(Song.audio_hash, Song.audio_version).where(Song.id == song_id)
     with open_reader() as db:
         audio = db.execute(statement).first()
     if audio is None or v not in (None, audio.audio_version):
         raise NotFoundError(f"Audio version {v} of song", song_id)
-    return build_audio_response(audio.audio_hash, Bitrate.HIGH, is_immutable=False)
+    return build_audio_response(request, audio.audio_hash, Bitrate.HIGH, is_immutable=False)
 
 
 def describe_status_change(song_count: int, status: SongStatus) -> str:
