@@ -25,6 +25,23 @@
         src: url('fonts/HankenGrotesk-SemiBold.ttf');
       }
 
+      /* On Linux, Chromium falls back to Noto Sans Grantha for some Tamil words and draws boxes. */
+      @font-face {
+        font-family: HankenGrotesk-Regular;
+        src: local('NotoSansTamil-Regular');
+        unicode-range: U+0B80-0BFF;
+      }
+      @font-face {
+        font-family: HankenGrotesk-Medium;
+        src: local('NotoSansTamil-Regular');
+        unicode-range: U+0B80-0BFF;
+      }
+      @font-face {
+        font-family: HankenGrotesk-SemiBold;
+        src: local('NotoSansTamil-Bold');
+        unicode-range: U+0B80-0BFF;
+      }
+
       html,
       body,
       #root {
