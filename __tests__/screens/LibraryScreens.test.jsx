@@ -92,6 +92,27 @@ describe('Library', () => {
     expect(screen.getByLabelText('Playlist name')).toHaveDisplayValue('AARTI');
   });
 
+  test('restores a typed name after its sheet was dismissed', async () => {
+    const { overlays } = await renderLibrary(createLibraryServer());
+    await pressButton('New playlist');
+    fireEvent.changeText(screen.getByLabelText('Playlist name'), 'Navra');
+    act(() => overlays.close());
+
+    await pressButton('New playlist');
+
+    expect(screen.getByLabelText('Playlist name')).toHaveDisplayValue('Navra');
+  });
+
+  test('starts with an empty name after a playlist was created', async () => {
+    await renderLibrary(createLibraryServer());
+    await pressButton('New playlist');
+    await submitName('Navratri', 'Create');
+
+    await pressButton('New playlist');
+
+    expect(screen.getByLabelText('Playlist name')).toHaveDisplayValue('');
+  });
+
   test('renames a playlist from its menu', async () => {
     const server = createLibraryServer();
     const device = await renderLibrary(server);

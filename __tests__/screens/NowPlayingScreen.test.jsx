@@ -247,4 +247,12 @@ describe('actions', () => {
 
     await waitFor(() => expect(getRouteNames()).toEqual(['Tabs']));
   });
+
+  test('"Close" returns to the tabs', async () => {
+    await renderNowPlaying([buildChalisa()]);
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(getRouteNames()).toEqual(['Tabs']));
+  });
 });

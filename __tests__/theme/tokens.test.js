@@ -1,4 +1,8 @@
-import { darkColors, lightColors } from '../../src/theme/colors';
+import {
+  backdropFadeStops,
+  darkColors,
+  lightColors,
+} from '../../src/theme/colors';
 import { typography } from '../../src/theme/tokens';
 
 const TEXT_COLOR_PAIRS = [
@@ -11,6 +15,7 @@ const TEXT_COLOR_PAIRS = [
   ['onAccent', 'accent'],
   ['onAccentContainer', 'accentContainer'],
   ['textSecondary', 'accentContainer'],
+  ['accent', 'accentContainer'],
   ['onError', 'error'],
 ];
 
@@ -28,6 +33,15 @@ function computeContrastRatio(...hexColors) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+/** The colour of `hexColor` at `opacity` over a grey whose channels are all `greyLevel`. */
+function blendOverGrey(hexColor, opacity, greyLevel) {
+  return hexColor.replace(/\w\w/g, channel =>
+    Math.round(parseInt(channel, 16) * opacity + greyLevel * (1 - opacity))
+      .toString(16)
+      .padStart(2, '0'),
+  );
+}
+
 describe.each([
   ['light', lightColors],
   ['dark', darkColors],
@@ -38,6 +52,26 @@ describe.each([
       expect(
         computeContrastRatio(colors[text], colors[background]),
       ).toBeGreaterThanOrEqual(4.5);
+    },
+  );
+
+  test.each([
+    ['textPrimary', 0],
+    ['textSecondary', 2],
+    ['accent', 2],
+  ])(
+    '%s keeps a contrast of 4.5 over black and white artwork from fade stop %d',
+    (text, stopIndex) => {
+      const { opacity } = backdropFadeStops[stopIndex];
+
+      const ratios = [0, 255].map(greyLevel =>
+        computeContrastRatio(
+          colors[text],
+          blendOverGrey(colors.background, opacity, greyLevel),
+        ),
+      );
+
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
     },
   );
 

@@ -1,11 +1,14 @@
 import { useCallback, useState } from 'react';
 
-/** Tracks whether a list has scrolled past `thresholdDp`. Pass `trackScroll` as its `onScroll`. */
-export function useIsScrolled(thresholdDp) {
+// About where a detail header's title leaves the screen.
+const SCROLL_THRESHOLD_DP = 90;
+
+/** Tracks whether a list's header has scrolled away. Call `trackOffset` with each vertical scroll offset. */
+export function useIsScrolled() {
   const [isScrolled, setIsScrolled] = useState(false);
-  const trackScroll = useCallback(
-    event => setIsScrolled(event.nativeEvent.contentOffset.y > thresholdDp),
-    [thresholdDp],
+  const trackOffset = useCallback(
+    offsetY => setIsScrolled(offsetY > SCROLL_THRESHOLD_DP),
+    [],
   );
-  return { isScrolled, trackScroll };
+  return { isScrolled, trackOffset };
 }

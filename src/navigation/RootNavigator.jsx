@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useIsSignedIn } from '../hooks/useSession';
 import { TabNavigator } from './TabNavigator';
 
@@ -33,15 +34,16 @@ const MODAL_SCREENS = {
 
 // iOS presents an ordinary modal above the whole React root, where it would cover sheets and
 // toasts. A contained modal stays inside the navigator's view.
-const MODAL_OPTIONS = {
+const buildModalOptions = isMotionReduced => ({
   presentation: 'containedModal',
-  animation: 'slide_from_bottom',
-};
+  animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+});
 
-// The tabs stay visible beneath the player while it is dragged down.
+// The player slides by itself, over tabs that stay visible. The fade covers leaving it by the back button.
 const PLAYER_OPTIONS = {
   presentation: 'containedTransparentModal',
-  animation: 'slide_from_bottom',
+  animation: 'fade',
+  animationDuration: 150,
   contentStyle: { backgroundColor: 'transparent' },
 };
 
@@ -58,6 +60,7 @@ function renderScreens(screens, options) {
 
 export function RootNavigator() {
   const isSignedIn = useIsSignedIn();
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -65,7 +68,7 @@ export function RootNavigator() {
         ? [
             ...renderScreens(CARD_SCREENS),
             ...renderScreens(PLAYER_SCREENS, PLAYER_OPTIONS),
-            ...renderScreens(MODAL_SCREENS, MODAL_OPTIONS),
+            ...renderScreens(MODAL_SCREENS, buildModalOptions(isMotionReduced)),
           ]
         : renderScreens(SIGNED_OUT_SCREENS)}
     </Stack.Navigator>

@@ -1,3 +1,4 @@
+import { PlaylistCover } from '../components/library/PlaylistCover';
 import { Sheet } from '../components/ui/Sheet';
 import { SheetAction } from '../components/ui/SheetAction';
 import { usePlaylistActions } from '../hooks/usePlaylistActions';
@@ -11,6 +12,7 @@ export function PlaylistActionsSheet({ playlist, onDeleted, onClose }) {
     <Sheet
       title={playlist.name}
       subtitle={formatSongTotals(playlist)}
+      leading={<PlaylistCover playlist={playlist} isThumbnail />}
       onClose={onClose}
     >
       {actions.map(action => (

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { LanguageEmptyState } from '../components/browse/LanguageEmptyState';
 import { LanguageFilter } from '../components/browse/LanguageFilter';
 import {
@@ -8,6 +10,7 @@ import { PlayAllButton } from '../components/songs/PlayAllButton';
 import { SongListLayout } from '../components/songs/SongListLayout';
 import { ArtworkBackdrop } from '../components/ui/ArtworkBackdrop';
 import { useDeityQuery, useSongsQuery } from '../hooks/useCatalogueQueries';
+import { usePlayPagedSongs } from '../hooks/usePlayPagedSongs';
 import { usePreference } from '../hooks/usePreference';
 import { catalogueStrings } from '../strings/catalogue';
 import { sizes } from '../theme/tokens';
@@ -15,11 +18,11 @@ import { sizes } from '../theme/tokens';
 export function DeityScreen({ route }) {
   const { id } = route.params;
   const deityQuery = useDeityQuery(id);
-  const songsQuery = useSongsQuery({
-    deityId: id,
-    language: usePreference('language'),
-  });
+  const language = usePreference('language');
+  const filter = useMemo(() => ({ deityId: id, language }), [id, language]);
+  const songsQuery = useSongsQuery(filter);
   const deity = deityQuery.data;
+  const playSongs = usePlayPagedSongs(filter, songsQuery, deity?.name ?? null);
 
   function refetchQueries() {
     deityQuery.refetch();
@@ -39,6 +42,7 @@ export function DeityScreen({ route }) {
         )
       }
       query={{ ...songsQuery, refetch: refetchQueries }}
+      onPlaySong={playSongs}
       errorTitle={catalogueStrings.deity.errorTitle}
       empty={<LanguageEmptyState onRefresh={refetchQueries} />}
       header={
@@ -53,8 +57,7 @@ export function DeityScreen({ route }) {
             >
               <PlayAllButton
                 songs={songsQuery.data}
-                sourceTitle={deity.name}
-                label={catalogueStrings.play}
+                onPress={() => playSongs()}
               />
             </DetailHeader>
           )}

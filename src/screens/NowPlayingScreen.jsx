@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DragToDismiss } from '../components/player/DragToDismiss';
+import { DismissiblePanel } from '../components/player/DismissiblePanel';
 import { NothingPlaying } from '../components/player/NothingPlaying';
 import { PlaybackNotice } from '../components/player/PlaybackNotice';
 import { PlayerActions } from '../components/player/PlayerActions';
@@ -26,18 +26,19 @@ import { useCurrentSong, usePlayback } from '../hooks/usePlayback';
 import { useServices } from '../hooks/useServices';
 import { playerStrings } from '../strings/player';
 import { Ellipsis } from '../theme/icons';
-import { spacing } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 
 const HEADER_HEIGHT = 60;
 const MIN_SPACIOUS_WINDOW_HEIGHT = 760;
 
-function PlayerHeader({ song }) {
+function PlayerHeader({ song, onClose }) {
   const { overlays } = useServices();
   const sourceTitle = usePlayback(state => state.sourceTitle);
 
   return (
     <ScreenHeader
       isModal
+      onBack={onClose}
       title={
         song && sourceTitle
           ? playerStrings.playingFrom(sourceTitle)
@@ -85,32 +86,43 @@ export function NowPlayingScreen({ navigation }) {
   const isScrollable = contentHeight - viewportHeight > 1;
 
   return (
-    <DragToDismiss
+    <DismissiblePanel
       // Content that scrolls needs vertical drags for itself.
       dragAreaHeight={isScrollable ? insets.top + HEADER_HEIGHT : undefined}
       onDismiss={navigation.goBack}
     >
-      <Screen
-        backdrop={
-          song && <ArtworkBackdrop id={song.id} url={song.artworkUrl} />
-        }
-      >
-        <PlayerHeader song={song} />
-        <ScrollView
-          testID="player-content"
-          scrollEnabled={isScrollable}
-          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-          onContentSizeChange={(width, height) => setContentHeight(height)}
-          contentContainerStyle={[
-            styles.content,
-            isSpacious && styles.spaciousContent,
-            { paddingBottom: Math.max(insets.bottom, spacing.sm) },
-          ]}
+      {dismissPanel => (
+        <Screen
+          backdrop={
+            song && (
+              <ArtworkBackdrop
+                id={song.id}
+                url={song.artworkUrl}
+                // Text that scrolls up needs the plainer background to keep its contrast.
+                height={isScrollable ? sizes.detailBackdrop : undefined}
+              />
+            )
+          }
         >
-          {song ? <PlayerContent song={song} /> : <NothingPlaying />}
-        </ScrollView>
-      </Screen>
-    </DragToDismiss>
+          <PlayerHeader song={song} onClose={dismissPanel} />
+          <ScrollView
+            testID="player-content"
+            scrollEnabled={isScrollable}
+            onLayout={event =>
+              setViewportHeight(event.nativeEvent.layout.height)
+            }
+            onContentSizeChange={(width, height) => setContentHeight(height)}
+            contentContainerStyle={[
+              styles.content,
+              isSpacious && styles.spaciousContent,
+              { paddingBottom: Math.max(insets.bottom, spacing.sm) },
+            ]}
+          >
+            {song ? <PlayerContent song={song} /> : <NothingPlaying />}
+          </ScrollView>
+        </Screen>
+      )}
+    </DismissiblePanel>
   );
 }
 

@@ -8,6 +8,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { QueryStateView } from '../components/ui/QueryStateView';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { useIsScrolled } from '../hooks/useIsScrolled';
 import { usePlaylist } from '../hooks/usePlaylist';
 import { useServices } from '../hooks/useServices';
 import { libraryStrings } from '../strings/library';
@@ -20,10 +21,12 @@ export function PlaylistScreen({ navigation, route }) {
   const { overlays } = useServices();
   const query = usePlaylist(route.params.id);
   const playlist = query.data;
+  const { isScrolled, trackOffset } = useIsScrolled();
   const goBack = () => navigation.goBack();
 
   return (
     <Screen
+      isScrolled={isScrolled}
       backdrop={
         playlist && (
           <ArtworkBackdrop
@@ -35,6 +38,7 @@ export function PlaylistScreen({ navigation, route }) {
       }
     >
       <ScreenHeader
+        title={isScrolled ? playlist?.name : null}
         trailing={
           playlist && (
             <IconButton
@@ -70,7 +74,12 @@ export function PlaylistScreen({ navigation, route }) {
             </>
           }
         >
-          {() => <PlaylistSongs playlist={playlist} />}
+          {() => (
+            <PlaylistSongs
+              playlist={playlist}
+              onScrollOffsetChange={trackOffset}
+            />
+          )}
         </QueryStateView>
       )}
     </Screen>

@@ -1,9 +1,12 @@
+import { useMemo } from 'react';
+
 import { CatalogueEmptyState } from '../components/browse/CatalogueEmptyState';
 import { DetailHeader } from '../components/collection/DetailHeader';
 import { PlayAllButton } from '../components/songs/PlayAllButton';
 import { SongListLayout } from '../components/songs/SongListLayout';
 import { ArtworkBackdrop } from '../components/ui/ArtworkBackdrop';
 import { useSongsQuery } from '../hooks/useCatalogueQueries';
+import { usePlayPagedSongs } from '../hooks/usePlayPagedSongs';
 import { catalogueStrings } from '../strings/catalogue';
 import { MicVocal } from '../theme/icons';
 import { sizes } from '../theme/tokens';
@@ -12,7 +15,9 @@ const strings = catalogueStrings.singer;
 
 export function SingerScreen({ route }) {
   const { name } = route.params;
-  const query = useSongsQuery({ singer: name });
+  const filter = useMemo(() => ({ singer: name }), [name]);
+  const query = useSongsQuery(filter);
+  const playSongs = usePlayPagedSongs(filter, query, name);
 
   return (
     <SongListLayout
@@ -21,6 +26,7 @@ export function SingerScreen({ route }) {
         <ArtworkBackdrop id={name} url={null} height={sizes.detailBackdrop} />
       }
       query={query}
+      onPlaySong={playSongs}
       errorTitle={strings.errorTitle}
       header={
         <DetailHeader
@@ -29,11 +35,7 @@ export function SingerScreen({ route }) {
           kindLabel={strings.kind}
           title={name}
         >
-          <PlayAllButton
-            songs={query.data}
-            sourceTitle={name}
-            label={catalogueStrings.play}
-          />
+          <PlayAllButton songs={query.data} onPress={() => playSongs()} />
         </DetailHeader>
       }
       empty={<CatalogueEmptyState icon={MicVocal} onRefresh={query.refetch} />}

@@ -7,6 +7,7 @@ export const catalogueStrings = {
   play: 'Play',
   playTitle: title => `Play ${title}`,
   playAll: 'Play all',
+  remainingSongsFailed: "Couldn't add the rest of this list to the queue",
   kinds: { album: 'Album', movie: 'Movie' },
   languageFilter: {
     label: 'Language',

@@ -50,6 +50,17 @@ export const artworkColors = {
   featuredEnd: '#b4461a',
 };
 
+/**
+ * Opacity of `background` over blurred artwork, from top to bottom. Whatever the artwork, `textPrimary` keeps a
+ * contrast of 4.5 from the first stop, and `textSecondary` and `accent` keep it from the third.
+ */
+export const backdropFadeStops = [
+  { offset: 0, opacity: 0.66 },
+  { offset: 0.18, opacity: 0.75 },
+  { offset: 0.42, opacity: 0.93 },
+  { offset: 0.95, opacity: 1 },
+];
+
 /** Start and end colours of the gradients that replace missing artwork. */
 export const artworkGradients = [
   ['#7a1f1a', '#d9622b'],

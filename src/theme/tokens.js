@@ -33,6 +33,20 @@ export const typography = {
   small: buildTextStyle(12, 'medium'),
 };
 
+/**
+ * Limits on the system text size. Headings stop near 36 dp, as they do in the system's own apps, so that a word
+ * still fits a line. `bar` is for text in the bars that stay on screen. All other text has no limit.
+ */
+export const maxFontScales = {
+  pageTitle: 1.3,
+  wordmark: 1,
+  detailTitle: 1.5,
+  headline: 1.4,
+  sectionTitle: 1.6,
+  cardTitle: 1.7,
+  bar: 1.4,
+};
+
 export const spacing = {
   xs: 4,
   sm: 8,
@@ -61,6 +75,7 @@ export const sizes = {
   miniPlayer: 62,
   songRow: 62,
   rowArtwork: 48,
+  detailArtwork: 132,
   detailBackdrop: 340,
   icon: 22,
   smallIcon: 18,

@@ -1,12 +1,11 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { radii, shadows, spacing } from '../../theme/tokens';
+import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Artwork } from '../ui/Artwork';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 
-const ARTWORK_SIZE = 132;
 const MAX_DISPLAY_TITLE_LENGTH = 28;
 const MIN_TEXT_WIDTH = 150;
 
@@ -55,8 +54,8 @@ export function DetailHeaderSkeleton() {
   return (
     <SkeletonGroup style={styles.header}>
       <Skeleton
-        width={ARTWORK_SIZE}
-        height={ARTWORK_SIZE}
+        width={sizes.detailArtwork}
+        height={sizes.detailArtwork}
         radius={radii.card}
       />
       <View style={styles.skeletonText}>
@@ -80,7 +79,7 @@ const styles = StyleSheet.create({
   },
   artwork: {
     ...shadows.artwork,
-    width: ARTWORK_SIZE,
+    width: sizes.detailArtwork,
     borderRadius: radii.card,
   },
   text: { flexGrow: 1, flexShrink: 1 },

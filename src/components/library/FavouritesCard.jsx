@@ -4,16 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { useFavourites } from '../../hooks/useFavourites';
 import { commonStrings } from '../../strings/common';
 import { libraryStrings } from '../../strings/library';
-import { ChevronRight, Heart } from '../../theme/icons';
+import { ChevronRight } from '../../theme/icons';
 import { WIDE_PRESSED_SCALE } from '../../theme/motion';
 import { radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
+import { FavouritesCover } from './FavouritesCover';
 
 const strings = libraryStrings.favourites;
-const TILE_SIZE = 60;
+const COVER_SIZE = 60;
 
 function formatSubtitle(songs) {
   return songs.length > 0
@@ -34,14 +35,7 @@ export function FavouritesCard() {
       onPress={() => navigation.navigate('Favourites')}
       style={[styles.card, { backgroundColor: colors.accentContainer }]}
     >
-      <View style={[styles.tile, { backgroundColor: colors.accent }]}>
-        <Icon
-          icon={Heart}
-          size={26}
-          color="onAccent"
-          isFilled={songs?.length > 0}
-        />
-      </View>
+      <FavouritesCover size={COVER_SIZE} hasSongs={songs?.length > 0} />
       <View style={styles.text}>
         <AppText variant="cardTitle">{strings.title}</AppText>
         {subtitle ? (
@@ -63,13 +57,6 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.gutter,
     padding: spacing.barInset,
     borderRadius: radii.largeCard,
-  },
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
   },
   text: { flex: 1 },
 });

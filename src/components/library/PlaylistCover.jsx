@@ -4,16 +4,17 @@ import { radii } from '../../theme/tokens';
 import { ArtworkFallback } from '../ui/ArtworkFallback';
 import { ArtworkImage } from '../ui/ArtworkImage';
 
+const THUMBNAIL_SIZE = 56;
 // Indexes into the artwork URLs, by their count. No two equal tiles share an edge.
 const TILE_INDEXES = { 2: [0, 1, 1, 0], 3: [0, 1, 2, 0], 4: [0, 1, 2, 3] };
 
-/** A square of the first songs' artwork that fills its parent's width. */
-export function PlaylistCover({ playlist, style }) {
+/** A square of the first songs' artwork that fills its parent's width, unless it is a row's thumbnail. */
+export function PlaylistCover({ playlist, isThumbnail = false }) {
   const { id, artworkUrls } = playlist;
   const tileIndexes = TILE_INDEXES[artworkUrls.length];
 
   return (
-    <View aria-hidden style={[styles.cover, style]}>
+    <View aria-hidden style={[styles.cover, isThumbnail && styles.thumbnail]}>
       <ArtworkFallback id={id} />
       {tileIndexes ? (
         tileIndexes.map((urlIndex, tileIndex) => (
@@ -22,7 +23,10 @@ export function PlaylistCover({ playlist, style }) {
           </View>
         ))
       ) : (
-        <ArtworkImage url={artworkUrls[0]} size="card" />
+        <ArtworkImage
+          url={artworkUrls[0]}
+          size={isThumbnail ? 'list' : 'card'}
+        />
       )}
     </View>
   );
@@ -36,5 +40,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.card,
   },
+  thumbnail: { width: THUMBNAIL_SIZE, borderRadius: radii.artwork },
   tile: { width: '50%', height: '50%' },
 });

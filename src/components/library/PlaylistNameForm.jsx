@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDraft } from '../../hooks/useDraft';
 import { libraryStrings } from '../../strings/library';
 import { MAX_PLAYLIST_NAME_LENGTH } from '../../sync/playlistRules';
 import { spacing } from '../../theme/tokens';
@@ -9,12 +10,23 @@ import { TextField } from '../ui/TextField';
 
 /** @param {{onSubmit: (name: string) => string | null}} props `onSubmit` returns the error to show. */
 export function PlaylistNameForm({ initialName = '', submitLabel, onSubmit }) {
-  const [name, setName] = useState(initialName);
+  const { draft, updateDraft, clearDraft } = useDraft(
+    `playlistName/${initialName}`,
+    { name: initialName },
+  );
+  const { name } = draft;
   const [error, setError] = useState(null);
-  const submitName = () => setError(onSubmit(name));
+
+  function submitName() {
+    const submitError = onSubmit(name);
+    setError(submitError);
+    if (!submitError) {
+      clearDraft();
+    }
+  }
 
   function changeName(nextName) {
-    setName(nextName);
+    updateDraft({ name: nextName });
     setError(null);
   }
 

@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { WIDE_PRESSED_SCALE } from '../../theme/motion';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatSongTotals } from '../../utils/songs';
 import { useRowLineCount } from '../songs/useRowLineCount';
 import { AppText } from '../ui/AppText';
 import { PressableScale } from '../ui/PressableScale';
 import { PlaylistCover } from './PlaylistCover';
-
-const COVER_SIZE = 56;
 
 /** Other props go to the pressable row. */
 export function PlaylistRow({ playlist, style, ...pressableProps }) {
@@ -22,7 +20,7 @@ export function PlaylistRow({ playlist, style, ...pressableProps }) {
       style={[styles.row, style]}
       {...pressableProps}
     >
-      <PlaylistCover playlist={playlist} style={styles.cover} />
+      <PlaylistCover playlist={playlist} isThumbnail />
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={lineCount}>
           {playlist.name}
@@ -42,6 +40,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  cover: { width: COVER_SIZE, borderRadius: radii.artwork },
   text: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { PlaylistCover } from './PlaylistCover';
 
 const strings = libraryStrings.playlist;
 
-export function PlaylistSongs({ playlist }) {
+export function PlaylistSongs({ playlist, onScrollOffsetChange }) {
   const { id, name, songs } = playlist;
   const { library } = useServices();
   const playFromSong = usePlaySongList(songs, name);
@@ -35,6 +35,7 @@ export function PlaylistSongs({ playlist }) {
         library.movePlaylistSong(id, entry.id, toIndex)
       }
       onRemoveEntry={entry => library.removeSongFromPlaylist(id, entry.id)}
+      onScrollOffsetChange={onScrollOffsetChange}
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={
         <DetailHeader

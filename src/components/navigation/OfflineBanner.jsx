@@ -4,7 +4,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingChangeCount } from '../../hooks/usePendingChangeCount';
 import { commonStrings } from '../../strings/common';
 import { CloudOff } from '../../theme/icons';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { maxFontScales, radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -23,7 +23,12 @@ export function OfflineBanner() {
       style={[styles.banner, { backgroundColor: colors.textPrimary }]}
     >
       <Icon icon={CloudOff} size={sizes.smallIcon} color="background" />
-      <AppText variant="bodySmall" color="background" style={styles.message}>
+      <AppText
+        variant="bodySmall"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        color="background"
+        style={styles.message}
+      >
         {commonStrings.offlineBanner(pendingChangeCount)}
       </AppText>
     </View>

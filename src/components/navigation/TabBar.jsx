@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlayback } from '../../hooks/usePlayback';
 import { commonStrings } from '../../strings/common';
 import { House, LayoutGrid, Library, Search } from '../../theme/icons';
-import { sizes, spacing } from '../../theme/tokens';
+import { maxFontScales, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { MiniPlayer } from '../player/MiniPlayer';
 import { AppText } from '../ui/AppText';
@@ -21,7 +21,6 @@ const TAB_ICONS = {
   BrowseTab: LayoutGrid,
   LibraryTab: Library,
 };
-const MAX_LABEL_FONT_SCALE = 1.3;
 const FADE_STOPS = [
   { offset: 0.1, opacity: 0 },
   { offset: 0.55, opacity: 1 },
@@ -40,7 +39,7 @@ function Tab({ routeName, isSelected, onPress }) {
       <AppText
         variant="small"
         color={color}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.bar}
       >
         {commonStrings.tabs[routeName]}
       </AppText>
@@ -76,15 +75,11 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View
-      onLayout={storeTabBarHeight}
-      style={[
-        styles.container,
-        { paddingBottom: Math.max(insets.bottom, spacing.barInset) },
-      ]}
-    >
+    <View onLayout={storeTabBarHeight} style={styles.container}>
       <BackgroundFade stops={FADE_STOPS} />
-      <FloatingSurface>
+      <FloatingSurface
+        style={{ marginBottom: Math.max(insets.bottom, spacing.barInset) }}
+      >
         {hasQueue && (
           <>
             <MiniPlayer />

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { playerStrings } from '../../strings/player';
 import { SkipForward } from '../../theme/icons';
 import { WIDE_PRESSED_SCALE } from '../../theme/motion';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { maxFontScales, radii, sizes, spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/joinDetails';
 import { getLanguageName } from '../../utils/languages';
 import { AppText } from '../ui/AppText';
@@ -58,11 +58,16 @@ export function MiniPlayer() {
           <Artwork id={song.id} url={song.artworkUrl} style={styles.artwork} />
         </View>
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={1}>
+          <AppText
+            variant="rowTitle"
+            maxFontSizeMultiplier={maxFontScales.bar}
+            numberOfLines={1}
+          >
             {song.title}
           </AppText>
           <AppText
             variant="caption"
+            maxFontSizeMultiplier={maxFontScales.bar}
             color={isOffline ? 'error' : 'textSecondary'}
             numberOfLines={1}
           >

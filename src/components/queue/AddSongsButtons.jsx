@@ -14,6 +14,7 @@ export function AddSongsButtons() {
     <View style={styles.row}>
       <Button
         variant="outlined"
+        size="compact"
         icon={Search}
         label={playerStrings.queue.addFromSearch}
         onPress={() => openSource('search')}
@@ -21,6 +22,7 @@ export function AddSongsButtons() {
       />
       <Button
         variant="outlined"
+        size="compact"
         icon={Library}
         label={playerStrings.queue.addFromLibrary}
         onPress={() => openSource('library')}
@@ -35,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.barInset,
     paddingTop: spacing.lg,
   },
   button: { flexGrow: 1 },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_REPORT_NOTE_LENGTH, REPORT_TYPES } from '../../api/reports';
-import { useReportDraft } from '../../hooks/useReportDraft';
+import { useDraft } from '../../hooks/useDraft';
 import { useCreateReportMutation } from '../../hooks/useReports';
 import { reportStrings } from '../../strings/reports';
 import { spacing } from '../../theme/tokens';
@@ -10,6 +10,8 @@ import { FormMessage } from '../accounts/FormMessage';
 import { Button } from '../ui/Button';
 import { RadioRow } from '../ui/RadioRow';
 import { TextField } from '../ui/TextField';
+
+const EMPTY_DRAFT = { type: null, note: '' };
 
 function describeSendError(error) {
   if (error.code === 'duplicate_report') {
@@ -19,7 +21,10 @@ function describeSendError(error) {
 }
 
 export function ReportForm({ songId, onSent }) {
-  const { draft, updateDraft, clearDraft } = useReportDraft(songId);
+  const { draft, updateDraft, clearDraft } = useDraft(
+    `report/${songId}`,
+    EMPTY_DRAFT,
+  );
   const mutation = useCreateReportMutation({
     onSuccess: () => {
       clearDraft();

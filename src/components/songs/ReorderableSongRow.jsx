@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GripVertical } from '../../theme/icons';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { buildAccessibilityActionProps } from '../../utils/accessibilityActions';
 import { Icon } from '../ui/Icon';
 import { SongRow } from './SongRow';
 import { SwipeToRemove } from './SwipeToRemove';
@@ -25,10 +26,6 @@ export function ReorderableSongRow({
     { backgroundColor: isCurrent ? colors.accentContainer : colors.surface },
   ];
 
-  function runAction({ nativeEvent }) {
-    actions.find(action => action.label === nativeEvent.actionName)?.onPress();
-  }
-
   return (
     <View>
       {isDragging && (
@@ -41,11 +38,7 @@ export function ReorderableSongRow({
             {...songRowProps}
             isCurrent={isCurrent}
             extraActions={actions}
-            accessibilityActions={actions.map(({ label }) => ({
-              name: label,
-              label,
-            }))}
-            onAccessibilityAction={runAction}
+            {...buildAccessibilityActionProps(actions)}
             style={styles.song}
           />
           <Pressable

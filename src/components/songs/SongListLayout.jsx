@@ -7,8 +7,6 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { SongListSkeleton } from './SongListSkeleton';
 import { SongRow } from './SongRow';
 
-const TITLE_SCROLL_THRESHOLD = 90;
-
 const renderSongRow = rowProps => <SongRow {...rowProps} />;
 
 /**
@@ -17,6 +15,7 @@ const renderSongRow = rowProps => <SongRow {...rowProps} />;
  * @param {object} props
  * @param {string} props.title Names the queue's source, and shows in the top bar once `header` scrolls away.
  * @param {import('react').ReactNode} [props.scrolledAction] Replaces that title.
+ * @param {(song: object) => void} [props.onPlaySong] Replaces playing the loaded songs from the pressed one.
  * @param {(rowProps: {song: object, onPress: Function}, index: number) => import('react').ReactElement} [props.renderRow]
  */
 export function SongListLayout({
@@ -24,14 +23,15 @@ export function SongListLayout({
   backdrop,
   scrolledAction,
   query,
+  onPlaySong,
   renderRow = renderSongRow,
   ...listProps
 }) {
   const playFromSong = usePlaySongList(query.data, title);
-  const { isScrolled, trackScroll } = useIsScrolled(TITLE_SCROLL_THRESHOLD);
+  const { isScrolled, trackOffset } = useIsScrolled();
 
   return (
-    <Screen backdrop={backdrop}>
+    <Screen backdrop={backdrop} isScrolled={isScrolled}>
       <ScreenHeader
         title={isScrolled && !scrolledAction ? title : null}
         trailing={isScrolled && scrolledAction}
@@ -41,9 +41,9 @@ export function SongListLayout({
         query={query}
         skeleton={<SongListSkeleton />}
         renderItem={({ item, index }) =>
-          renderRow({ song: item, onPress: playFromSong }, index)
+          renderRow({ song: item, onPress: onPlaySong ?? playFromSong }, index)
         }
-        onScroll={trackScroll}
+        onScroll={event => trackOffset(event.nativeEvent.contentOffset.y)}
         {...listProps}
       />
     </Screen>

@@ -4,7 +4,7 @@ import { playerStrings } from '../../strings/player';
 import { Trash } from '../../theme/icons';
 import { SwipeActionPanel } from '../ui/SwipeActionPanel';
 
-const REMOVE_THRESHOLD = 80;
+const REMOVE_THRESHOLD = 72;
 const ACTIONS = [
   { icon: Trash, label: playerStrings.reorder.remove, isDestructive: true },
 ];

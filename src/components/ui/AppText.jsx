@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 
-import { typography } from '../../theme/tokens';
+import { maxFontScales, typography } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 /**
@@ -17,6 +17,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -1,15 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { backdropFadeStops } from '../../theme/colors';
 import { ArtworkFallback } from './ArtworkFallback';
 import { ArtworkImage } from './ArtworkImage';
 import { BackgroundFade } from './BackgroundFade';
 
 const BLUR_RADIUS = 50;
-const FADE_STOPS = [
-  { offset: 0, opacity: 0.58 },
-  { offset: 0.45, opacity: 0.84 },
-  { offset: 0.95, opacity: 1 },
-];
 
 /** Blurred artwork, positioned behind the top of its parent, that fades into the background over `height`. */
 export function ArtworkBackdrop({ id, url, height = '100%' }) {
@@ -22,7 +18,7 @@ export function ArtworkBackdrop({ id, url, height = '100%' }) {
       ) : (
         <ArtworkFallback id={id} hasRosette={false} />
       )}
-      <BackgroundFade stops={FADE_STOPS} />
+      <BackgroundFade stops={backdropFadeStops} />
     </View>
   );
 }

@@ -8,6 +8,9 @@ import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { usePressScale } from './usePressScale';
 
+// Paper keeps a label on one line. At this scale, 27 dp, the longest label still fits a 360 dp screen.
+const MAX_LABEL_FONT_SCALE = 1.8;
+
 function getVariantProps(variant, colors) {
   return {
     primary: { mode: 'contained' },
@@ -65,6 +68,7 @@ export function Button({
         loading={isLoading}
         disabled={disabled}
         accessibilityLabel={accessibilityLabel}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         rippleColor="transparent"
         onPress={() => !isLoading && onPress()}
         onPressIn={animatePressIn}

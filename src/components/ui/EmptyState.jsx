@@ -76,9 +76,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xl,
+    paddingTop: 56,
+    paddingBottom: spacing.xl,
   },
-  compact: { paddingVertical: spacing.md },
+  compact: { paddingTop: spacing.lg, paddingBottom: spacing.md },
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',

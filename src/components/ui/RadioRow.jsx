@@ -16,7 +16,7 @@ export function RadioRow({ label, description, isSelected, onPress, style }) {
       accessibilityHint={description}
       pressedScale={WIDE_PRESSED_SCALE}
       onPress={onPress}
-      style={[styles.row, style]}
+      style={[styles.row, description && styles.describedRow, style]}
     >
       <View
         style={[
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  describedRow: { paddingVertical: spacing.sm },
   indicator: {
     width: 22,
     height: 22,

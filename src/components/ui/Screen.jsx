@@ -2,9 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/useTheme';
+import { FadingLayer } from './FadingLayer';
 
-/** A screen's background, with its content below the status bar and `backdrop` behind both. */
-export function Screen({ backdrop, style, children }) {
+/**
+ * A screen's background, with its content below the status bar and `backdrop` behind both.
+ * The backdrop fades out while `isScrolled`, because rows lose contrast over its top.
+ */
+export function Screen({ backdrop, isScrolled = false, style, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const safeAreaPadding = {
@@ -15,7 +19,7 @@ export function Screen({ backdrop, style, children }) {
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      {backdrop}
+      {backdrop && <FadingLayer isHidden={isScrolled}>{backdrop}</FadingLayer>}
       <View style={[styles.fill, safeAreaPadding, style]}>{children}</View>
     </View>
   );

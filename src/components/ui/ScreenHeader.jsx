@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStrings } from '../../strings/common';
 import { ChevronDown, ChevronLeft } from '../../theme/icons';
-import { sizes, spacing } from '../../theme/tokens';
+import { maxFontScales, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -22,7 +22,12 @@ export function ScreenHeader({ title, isModal = false, onBack, trailing }) {
         label={isModal ? commonStrings.close : commonStrings.back}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <AppText variant="chip" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="chip"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.trailing}>{trailing}</View>

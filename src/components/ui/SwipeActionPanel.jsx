@@ -5,7 +5,9 @@ import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const ACTION_WIDTH = 96;
+const ACTION_WIDTH = 80;
+// At this scale the longest label still fits ACTION_WIDTH.
+const MAX_LABEL_FONT_SCALE = 1.6;
 
 /**
  * The buttons behind a swiped row. They follow the row's trailing edge, so the row needs no opaque
@@ -37,7 +39,11 @@ export function SwipeActionPanel({ actions, translationX }) {
             style={[styles.action, { backgroundColor }]}
           >
             <Icon icon={icon} size={20} color={color} />
-            <AppText variant="small" color={color}>
+            <AppText
+              variant="small"
+              color={color}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {label}
             </AppText>
           </Pressable>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -18,16 +18,34 @@ const DISMISS_DISTANCE = 140;
 const VELOCITY_PROJECTION_SEC = 0.15;
 
 /**
- * Moves its children with a downward drag, and calls `onDismiss` once they have left the screen.
- * @param {{dragAreaHeight?: number}} props With `dragAreaHeight`, a drag starts only that close to the top.
+ * A full-screen panel that springs up from the bottom edge and follows a downward drag.
+ *
+ * @param {object} props
+ * @param {number} [props.dragAreaHeight] A drag starts only this close to the top.
+ * @param {() => void} props.onDismiss Called once the panel has left the screen.
+ * @param {(dismissPanel: () => void) => import('react').ReactNode} props.children
  */
-export function DragToDismiss({ dragAreaHeight, onDismiss, children }) {
+export function DismissiblePanel({ dragAreaHeight, onDismiss, children }) {
   const { height: windowHeight } = useWindowDimensions();
-  const offsetY = useSharedValue(0);
+  const offsetY = useSharedValue(windowHeight);
   const dragStyle = useAnimatedStyle(() => ({
     borderRadius: Math.min(radii.bar, Math.max(0, offsetY.get())),
     transform: [{ translateY: Math.max(0, offsetY.get()) }],
   }));
+
+  useEffect(() => {
+    offsetY.set(withSpring(0, playerSpring));
+  }, [offsetY]);
+
+  const dismissPanel = useCallback(() => {
+    offsetY.set(
+      withTiming(windowHeight, standardTiming, isFinished => {
+        if (isFinished) {
+          scheduleOnRN(onDismiss);
+        }
+      }),
+    );
+  }, [offsetY, onDismiss, windowHeight]);
 
   const panGesture = useMemo(
     () =>
@@ -41,27 +59,21 @@ export function DragToDismiss({ dragAreaHeight, onDismiss, children }) {
           const projectedY =
             event.translationY + event.velocityY * VELOCITY_PROJECTION_SEC;
           if (isCompleted && projectedY > DISMISS_DISTANCE) {
-            offsetY.set(
-              withTiming(windowHeight, standardTiming, isFinished => {
-                if (isFinished) {
-                  scheduleOnRN(onDismiss);
-                }
-              }),
-            );
+            scheduleOnRN(dismissPanel);
           } else {
             offsetY.set(withSpring(0, playerSpring));
           }
         }),
-    [dragAreaHeight, offsetY, onDismiss, windowHeight],
+    [dismissPanel, dragAreaHeight, offsetY, windowHeight],
   );
 
   return (
     <GestureDetector gesture={panGesture}>
       <Animated.View
-        onAccessibilityEscape={onDismiss}
+        onAccessibilityEscape={dismissPanel}
         style={[styles.container, dragStyle]}
       >
-        {children}
+        {children(dismissPanel)}
       </Animated.View>
     </GestureDetector>
   );

@@ -2,16 +2,14 @@ import { create } from 'zustand';
 
 import { useSession } from './useSession';
 
-const EMPTY_DRAFT = { type: null, note: '' };
-
-// Outlives the sheet, so that closing it by accident loses no typed text.
+// Outlives a sheet, so that closing it by accident loses no typed text.
 const useDraftStore = create(() => ({}));
 
-/** The signed-in user's unsent report on a song. It is held in memory only. */
-export function useReportDraft(songId) {
+/** The signed-in user's unsaved form values under `formKey`. They are held in memory only. */
+export function useDraft(formKey, initialValues) {
   const userId = useSession(state => state.user?.id);
-  const key = `${userId}/${songId}`;
-  const draft = useDraftStore(drafts => drafts[key] ?? EMPTY_DRAFT);
+  const key = `${userId}/${formKey}`;
+  const draft = useDraftStore(drafts => drafts[key]) ?? initialValues;
 
   return {
     draft,
