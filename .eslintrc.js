@@ -74,7 +74,6 @@ module.exports = {
   ignorePatterns: [
     'android/',
     'ios/',
-    'server/',
     'dist/',
     'coverage/',
     'playwright-report/',
@@ -83,6 +82,7 @@ module.exports = {
   ],
   env: { es2022: true },
   overrides: [
+    { files: ['server/manjira/console/static/**'], env: { browser: true } },
     {
       files: ['src/**'],
       rules: {

@@ -1,6 +1,5 @@
 const { randomInt } = require('node:crypto');
 
-const { startPrivateStack } = require('../dev/runner/privateStack');
 const { openTab } = require('./support/app');
 const { waitForPosition } = require('./support/audio');
 const {
@@ -14,21 +13,8 @@ const { getButton, openPlayer } = require('./support/player');
 
 const { expect } = fixtures;
 const ENCODING_TIMEOUT_MS = 60_000;
-const STACK_TIMEOUT_MS = 180_000;
-const SONG_COUNT = 400;
 
-const test = fixtures.test.extend({
-  /** Uploads change the newest songs, on which other specs rely, so this one has its own server. */
-  privateStack: [
-    async ({}, provide) => {
-      const stack = await startPrivateStack({ songCount: SONG_COUNT });
-      await provide(stack);
-      await stack.stop();
-    },
-    { scope: 'worker', timeout: STACK_TIMEOUT_MS },
-  ],
-  stack: ({ privateStack }, provide) => provide(privateStack),
-
+const test = fixtures.catalogueEditingTest.extend({
   /** The console, signed in, in its own browser context. A script or policy error fails the test. */
   operator: async ({ browser, stack }, provide) => {
     const page = await browser.newPage({ viewport: LAPTOP_VIEWPORT });

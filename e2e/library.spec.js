@@ -1,6 +1,11 @@
 const { openTab, signIn } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
-const { dragPointer, getButton, getCenter } = require('./support/player');
+const {
+  dragPointer,
+  dragRowUp,
+  getButton,
+  getCenter,
+} = require('./support/player');
 
 async function listNewestSongs(api, limit) {
   return (await api('GET', `/songs?limit=${limit}`)).items;
@@ -125,11 +130,8 @@ test('dragging a song reorders the playlist on the server', async ({
   const [first, second, third] = await listNewestSongs(api, 3);
   const playlist = await createPlaylist(api, 'Aarti', [first, second, third]);
   await openLibraryItem(app, 'Aarti');
-  const handle = app.getByTestId('drag-handle').last();
-  await handle.hover();
 
-  await dragPointer(app, await getCenter(handle), { x: 0, y: -130 });
-  await app.mouse.up();
+  await dragRowUp(app.locator('body'), 2, 0);
 
   await expect
     .poll(() => fetchPlaylistTitles(api, playlist))

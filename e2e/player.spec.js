@@ -1,6 +1,7 @@
 const { expect, test } = require('./support/fixtures');
 const {
   dragPointer,
+  dragRowUp,
   findSeededSong,
   getButton,
   getCenter,
@@ -46,20 +47,6 @@ test.describe('the queue', () => {
         ),
       );
 
-  async function dragRowUp(page, fromIndex, toIndex) {
-    const from = await getCenter(getHandle(page, fromIndex));
-    const to = await getCenter(getHandle(page, toIndex));
-    await page.mouse.move(from.x, from.y);
-    await page.mouse.down();
-    await getQueue(page).getByTestId('dragged-row').waitFor();
-    await page.mouse.move(to.x, to.y, { steps: 25 });
-    // The drop index is set once the row at toIndex has moved aside.
-    await expect
-      .poll(async () => (await getCenter(getHandle(page, toIndex))).y)
-      .toBeGreaterThan(to.y + 1);
-    await page.mouse.up();
-  }
-
   async function swipeRow(page, index) {
     const handle = await getCenter(getHandle(page, index));
     await dragPointer(
@@ -87,7 +74,7 @@ test.describe('the queue', () => {
     const [song1, song2, , song4, song5] = await openQueue(app);
     const audioBefore = await readAudio(app);
 
-    await dragRowUp(app, 4, 1);
+    await dragRowUp(getQueue(app), 4, 1);
     await expect.poll(async () => (await readTitles(app))[1]).toBe(song5);
     await swipeRow(app, 3);
 

@@ -37,6 +37,22 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // TanStack Query notifies components from a timer, outside any act scope of the test.
 notifyManager.setNotifyFunction(notify => act(notify));
 
+// These library components update themselves from timers, which no test can wrap in act.
+const SELF_UPDATING_COMPONENTS = [
+  'BottomTabView',
+  'ViewHolderCollection',
+  'VirtualizedList',
+];
+const logError = console.error;
+console.error = (message, ...details) => {
+  const isLibraryTimerWarning =
+    String(message).includes('not wrapped in act') &&
+    SELF_UPDATING_COMPONENTS.includes(details[0]);
+  if (!isLibraryTimerWarning) {
+    logError(message, ...details);
+  }
+};
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 afterEach(runCleanups);

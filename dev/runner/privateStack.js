@@ -16,6 +16,7 @@ const {
 } = require('./environment');
 const { findFreePort, waitForPort } = require('./ports');
 
+const MIN_SONG_COUNT = 400;
 const INBOX_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/.bin/maildev');
 
 /** Runs `python -m ...moduleArguments`, and rejects with its output if it fails. */
@@ -64,7 +65,7 @@ async function stopProcess(child) {
 }
 
 /** Serves the preview from dist/preview, which `npm run preview:build` writes. */
-async function startPrivateStack({ songCount }) {
+async function startPrivateStack({ songCount = MIN_SONG_COUNT } = {}) {
   const [api, redis, smtp, inbox] = await Promise.all(
     Array.from({ length: 4 }, findFreePort),
   );

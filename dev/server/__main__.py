@@ -55,7 +55,7 @@ def serve(host: str = "127.0.0.1", port: int = 8000, reload: bool = False) -> No
         port=port,
         reload=reload,
         reload_dirs=[str(Path(manjira.__file__).parent)] if reload else None,
-        access_log=False,
+        log_level="warning",
     )
 
 

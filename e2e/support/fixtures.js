@@ -2,7 +2,10 @@ const { randomUUID } = require('node:crypto');
 
 const playwright = require('@playwright/test');
 
+const { startPrivateStack } = require('../../dev/runner/privateStack');
 const { signIn } = require('./app');
+
+const STACK_TIMEOUT_MS = 180_000;
 
 const test = playwright.test.extend({
   /** `{ apiUrl, previewUrl, inboxUrl, env }` of the server under test. */
@@ -48,4 +51,17 @@ const test = playwright.test.extend({
   },
 });
 
-module.exports = { test, expect: playwright.expect };
+/** For tests that add songs. They get their own server, because others rely on the newest songs. */
+const catalogueEditingTest = test.extend({
+  privateStack: [
+    async ({}, provide) => {
+      const stack = await startPrivateStack();
+      await provide(stack);
+      await stack.stop();
+    },
+    { scope: 'worker', timeout: STACK_TIMEOUT_MS },
+  ],
+  stack: ({ privateStack }, provide) => provide(privateStack),
+});
+
+module.exports = { catalogueEditingTest, test, expect: playwright.expect };

@@ -4,8 +4,6 @@ const {
 } = require('../../dev/runner/environment');
 const { startPrivateStack } = require('../../dev/runner/privateStack');
 
-const SONG_COUNT = 400;
-
 function describeDevelopmentStack() {
   return {
     apiUrl: `http://localhost:${PORTS.api}`,
@@ -20,7 +18,7 @@ module.exports = async function setUpStack() {
   const stack =
     process.env.E2E_TARGET === 'dev'
       ? describeDevelopmentStack()
-      : await startPrivateStack({ songCount: SONG_COUNT });
+      : await startPrivateStack();
   process.env.E2E_STACK = JSON.stringify(stack);
   return stack.stop;
 };

@@ -63,8 +63,25 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Drags a row of the reorderable song list inside the locator `list` to an earlier index. */
+async function dragRowUp(list, fromIndex, toIndex) {
+  const { mouse } = list.page();
+  const getHandle = index => list.getByTestId('drag-handle').nth(index);
+  await getHandle(fromIndex).hover();
+  const to = await getCenter(getHandle(toIndex));
+  await mouse.down();
+  await list.getByTestId('dragged-row').waitFor();
+  await mouse.move(to.x, to.y, { steps: 25 });
+  // The drop index is set once the row at toIndex has moved aside.
+  await expect
+    .poll(async () => (await getCenter(getHandle(toIndex))).y)
+    .toBeGreaterThan(to.y + 1);
+  await mouse.up();
+}
+
 module.exports = {
   dragPointer,
+  dragRowUp,
   findSeededSong,
   getButton,
   getCenter,

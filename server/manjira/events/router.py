@@ -8,7 +8,7 @@ a new token, and 1013 for a later attempt.
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import anyio
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
@@ -95,7 +95,7 @@ async def _forward_events(websocket: WebSocket, hub: EventHub, claims: TokenClai
 
 def _build_ready_event(claims: TokenClaims) -> Event:
     with Listener(claims.user_id, claims.session_id).open_reader() as db:
-        unchanged_for = db.scalar(
+        unchanged_for: timedelta | None = db.scalar(
             select(func.now() - User.library_changed_at).where(User.id == claims.user_id)
         )
     unchanged_sec = int(unchanged_for.total_seconds()) if unchanged_for else 0
