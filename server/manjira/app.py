@@ -12,6 +12,7 @@ from manjira.accounts import router as accounts
 from manjira.body_limit import BodyLimitMiddleware
 from manjira.catalogue import collection_router, deity_router, share_page, song_router
 from manjira.console.app import create_console
+from manjira.console.pages import CONSOLE_PATH
 from manjira.error_handlers import add_error_handlers
 from manjira.events import router as events
 from manjira.library import router as library
@@ -21,8 +22,6 @@ from manjira.reports import router as reports
 from manjira.schemas import ErrorResponse
 from manjira.search import router as search
 from manjira.web.pages import STATIC_DIRECTORY
-
-CONSOLE_PATH = "/console"
 
 # Routes are matched in order, so the busiest come first.
 _ROUTE_MODULES = (

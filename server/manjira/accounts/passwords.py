@@ -10,6 +10,10 @@ import bcrypt
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 64
+PASSWORD_RULE_MESSAGE = (
+    f"password must be {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters"
+    " and contain a letter and a digit"
+)
 BCRYPT_ROUNDS = 12
 
 

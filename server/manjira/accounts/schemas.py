@@ -6,7 +6,7 @@ from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import AfterValidator, EmailStr, Field
 
 from manjira.accounts.models import StreamQuality
-from manjira.accounts.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, is_valid_password
+from manjira.accounts.passwords import PASSWORD_RULE_MESSAGE, is_valid_password
 from manjira.schemas import NormaliseText, Schema
 
 MAX_DISPLAY_NAME_LENGTH = 60
@@ -19,10 +19,7 @@ SPECIAL_USE_DOMAIN_NAMES.remove("local")
 
 def _check_password_rule(password: str) -> str:
     if not is_valid_password(password):
-        raise ValueError(
-            f"password must be {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters"
-            " and contain a letter and a digit"
-        )
+        raise ValueError(PASSWORD_RULE_MESSAGE)
     return password
 
 

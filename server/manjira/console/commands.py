@@ -4,8 +4,7 @@ import typer
 from pydantic import TypeAdapter, ValidationError
 
 from manjira.accounts.passwords import (
-    MAX_PASSWORD_LENGTH,
-    MIN_PASSWORD_LENGTH,
+    PASSWORD_RULE_MESSAGE,
     hash_password,
     is_valid_password,
 )
@@ -30,10 +29,7 @@ def create_operator(email: str) -> None:
         sys.exit(f"EMAIL must be an email address, got {email!r}")
     password = _read_password()
     if not is_valid_password(password):
-        sys.exit(
-            f"The password must be {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters"
-            " and contain a letter and a digit"
-        )
+        sys.exit(f"The {PASSWORD_RULE_MESSAGE}")
     password_hash = hash_password(password)
     with open_transaction() as db:
         is_new = save_operator(db, email, password_hash)

@@ -1,24 +1,17 @@
 """Helpers for writing imported values to songs, albums and movies."""
 
 from collections.abc import Iterable, Mapping
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from manjira.catalogue.models import CatalogueItem
 from manjira.search.sort_keys import build_sort_key
+from manjira.sql_filters import build_any_filter
 
 Item = TypeVar("Item", bound=CatalogueItem)
-
-
-def build_any_filter(
-    column: SQLColumnExpression[Any], values: Iterable[object]
-) -> ColumnElement[bool]:
-    """Return `column = ANY(values)`, which has one parameter however many values there are."""
-    return column == any_(literal(list(set(values) - {None}), ARRAY(column.label(None).type)))
 
 
 def lock_items(db: Session, model: type[Item], ids: Iterable[UUID | None]) -> dict[UUID, Item]:

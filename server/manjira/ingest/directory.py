@@ -7,14 +7,13 @@ from pathlib import Path
 
 from manjira.ingest.errors import InvalidSourceError
 from manjira.ingest.file_finder import FileFinder
-from manjira.ingest.file_names import parse_file_stem, split_disc_number
+from manjira.ingest.file_names import MAX_TWO_DIGIT_TRACK, parse_file_stem, split_disc_number
 from manjira.ingest.sources import MAX_ITEM_COUNT, ImportSource, ItemMessage, SourceItem
 from manjira.ingest.tags import AUDIO_EXTENSIONS
 
 _SYSTEM_DIRECTORY_NAMES = {"__MACOSX", "@eaDir", "$RECYCLE.BIN", "System Volume Information"}
 _UNSUPPORTED_AUDIO_EXTENSIONS = {".aac", ".aif", ".aiff", ".amr", ".ape", ".m4b", ".mp4", ".wma"}
 _FIRST_TRACK_PREFIX = re.compile(r"0*1\D")
-_MAX_TWO_DIGIT_TRACK = 99
 
 
 def scan_directory(root_directory: Path, *, media_directory: Path) -> ImportSource:
@@ -83,7 +82,7 @@ def _build_items(
         directory
     )
     is_numbered = any(_FIRST_TRACK_PREFIX.match(path.name) for path in audio_paths)
-    max_track_number = max(_MAX_TWO_DIGIT_TRACK, len(audio_paths)) if is_numbered else 0
+    max_track_number = max(MAX_TWO_DIGIT_TRACK, len(audio_paths)) if is_numbered else 0
     for path in audio_paths:
         yield SourceItem(
             label=_build_label(path, root_directory),

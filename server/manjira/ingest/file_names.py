@@ -2,6 +2,8 @@
 
 import re
 
+MAX_TWO_DIGIT_TRACK = 99
+
 _DISC_SUFFIX = re.compile(
     r"(?P<name>.*?)(?:^|[\s,_(\[-]+)(?:cd|disc|disk)[\s._-]*(?P<disc>\d{1,2})"
     r"(?:\s*of\s*\d+)?[)\]]?",

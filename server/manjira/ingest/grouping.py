@@ -9,15 +9,16 @@ from sqlalchemy import ColumnElement, delete, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from manjira.catalogue.models import Album, CatalogueItem, Movie, Song, Video
-from manjira.ingest.catalogue_values import apply_values, build_any_filter, lock_items
+from manjira.ingest.catalogue_values import apply_values, lock_items
 from manjira.ingest.fields import build_name_key
 from manjira.ingest.identity import MatchedSong
 from manjira.ingest.models import ImportedAlbum, ImportedMovie
 from manjira.search.indexing import reindex_albums, reindex_movies
+from manjira.sql_filters import build_any_filter
 
 
 @dataclass(frozen=True)
-class CollectionKind:
+class ImportedKind:
     field_name: str
     model: type[Album] | type[Movie]
     key_model: type[ImportedAlbum] | type[ImportedMovie]
@@ -32,14 +33,14 @@ class CollectionKind:
         return Song.__table__.columns[self.column_name]
 
 
-ALBUMS = CollectionKind("album", Album, ImportedAlbum, reindex_albums)
-MOVIES = CollectionKind("movie", Movie, ImportedMovie, reindex_movies)
+IMPORTED_ALBUMS = ImportedKind("album", Album, ImportedAlbum, reindex_albums)
+IMPORTED_MOVIES = ImportedKind("movie", Movie, ImportedMovie, reindex_movies)
 
 
 class CollectionResolver:
     """Spans one import, in which the first song that has a value sets it for its collection."""
 
-    def __init__(self, kind: CollectionKind, *, overwrites_values: bool) -> None:
+    def __init__(self, kind: ImportedKind, *, overwrites_values: bool) -> None:
         self.kind = kind
         self._overwrites_values = overwrites_values
         self._written_columns: set[tuple[UUID, str]] = set()
@@ -92,7 +93,7 @@ class CollectionResolver:
 
     def _get_scope(self, match: MatchedSong) -> str:
         album_directory = match.prepared.item.album_directory
-        return str(album_directory) if album_directory and self.kind is ALBUMS else ""
+        return str(album_directory) if album_directory and self.kind is IMPORTED_ALBUMS else ""
 
     def _get_title(self, match: MatchedSong) -> str:
         return str(match.prepared.values[self.kind.field_name])
@@ -178,7 +179,7 @@ class CollectionResolver:
 
     def _find_moved_id(self, group: list[MatchedSong]) -> UUID | None:
         """An album whose directory moved: a song keeps its album title, which `name_key` covers."""
-        if self.kind is not ALBUMS:
+        if self.kind is not IMPORTED_ALBUMS:
             return None
         unchanged = (match for match in group if match.record.name_key == match.prepared.name_key)
         return next((match.song.album_id for match in unchanged if match.song.album_id), None)

@@ -13,13 +13,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from manjira.database import open_reader, open_transaction
-from manjira.ingest.catalogue_values import build_any_filter
 from manjira.ingest.errors import InvalidItemError
 from manjira.ingest.media_loader import FileState, MediaLoader
 from manjira.ingest.models import ImportOutcome, SourceFile
 from manjira.ingest.preparation import PreparedSong, prepare_song
 from manjira.ingest.sources import ImportSource, ItemMessage, SourceItem
 from manjira.ingest.writer import SongWriter
+from manjira.sql_filters import build_any_filter
 
 BATCH_SIZE = 1000
 # A batch grows up to this size to include the rest of an album.

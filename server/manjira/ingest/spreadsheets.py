@@ -8,7 +8,8 @@ import zipfile
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import closing
 from datetime import date
-from itertools import islice
+from functools import partial
+from itertools import count, islice
 from pathlib import Path
 
 import openpyxl
@@ -48,26 +49,37 @@ def _iterate_delimited_rows(path: Path, is_header: HeaderPredicate) -> Iterator[
     text = decode_text(path.read_bytes())
     if text is None:
         raise InvalidSourceError("the manifest is not text; save it as .xlsx or CSV UTF-8")
-    lines = io.StringIO(text, newline="")
-    for line in islice(lines, MAX_HEADER_ROW_NUMBER):
-        if is_header(re.split(f"[{_DELIMITERS}]", line)):
+    lines = io.StringIO(text, newline="").readlines()
+    for line in lines[:MAX_HEADER_ROW_NUMBER]:
+        if delimiters := "".join(each for each in _DELIMITERS if is_header(line.split(each))):
             # Only the header is sniffed: title rows and lyrics have arbitrary punctuation.
-            delimiter = csv.Sniffer().sniff(line, _DELIMITERS).delimiter
-            break
-    else:
-        return
-    lines.seek(0)
+            yield from _parse_lines(lines, csv.Sniffer().sniff(line, delimiters).delimiter)
+            return
+
+
+def _parse_lines(lines: list[str], delimiter: str) -> Iterator[list[str]]:
+    read_rows = partial(csv.reader, delimiter=delimiter, skipinitialspace=True)
     # strict=True stops an unclosed quote from silently absorbing the rows after it.
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    row_count = 0
-    try:
-        for row in reader:
-            row_count += 1
-            yield row
-    except csv.Error as error:
-        raise InvalidSourceError(
-            f"row {row_count + 1} is not valid CSV ({error}); check its quotation marks"
-        ) from error
+    reader = read_rows(lines, strict=True)
+    for row_number in count(1):
+        line_index = reader.line_num
+        try:
+            row = next(reader, None)
+        except csv.Error as error:
+            line = lines[line_index]
+            if (
+                reader.line_num > line_index + 1
+                or line.count('"') % 2
+                or len(line) > csv.field_size_limit()
+            ):
+                raise InvalidSourceError(
+                    f"row {row_number} is not valid CSV ({error}); check its quotation marks"
+                ) from error
+            # Text after a closing quote, as in `"Om" chant`, affects no other row.
+            row = next(read_rows([line]))
+        if row is None:
+            return
+        yield row
 
 
 def _iterate_workbook_rows(path: Path, is_header: HeaderPredicate) -> Iterator[list[str]]:

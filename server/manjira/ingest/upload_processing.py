@@ -20,7 +20,7 @@ from manjira.catalogue.audio_versions import replace_song_audio
 from manjira.catalogue.models import Album, Movie, Song
 from manjira.database import open_reader, open_transaction
 from manjira.ingest.errors import InvalidItemError
-from manjira.ingest.file_names import parse_file_stem
+from manjira.ingest.file_names import MAX_TWO_DIGIT_TRACK, parse_file_stem
 from manjira.ingest.media_loader import MediaLoader
 from manjira.ingest.models import (
     PENDING_UPLOAD_STATUSES,
@@ -155,14 +155,17 @@ def _add_song(job: UploadJob, media_loader: MediaLoader) -> None:
         album = db.get(Album, job.album_id) if job.album_id else None
         movie = db.get(Movie, job.movie_id) if job.movie_id else None
     reference_ids = {"album": job.album_id, "movie": job.movie_id, "deity": job.deity_id}
+    collection = album or movie
+    max_track_number = MAX_TWO_DIGIT_TRACK if collection else 0
     item = SourceItem(
         label=job.file_name,
         audio_path=get_upload_directory() / job.stored_name,
         values={"language": job.language or ""} | ({"album": album.title} if album else {}),
-        fallback_values=parse_file_stem(PurePath(job.file_name).stem),
+        fallback_values=parse_file_stem(
+            PurePath(job.file_name).stem, max_track_number=max_track_number
+        ),
         reference_ids={name: row_id for name, row_id in reference_ids.items() if row_id},
     )
-    collection = album or movie
     song = prepare_song(item, media_loader, collection.language if collection else None)
     with open_transaction() as db:
         if pending_job := _lock_pending_job(db, job.id):

@@ -11,7 +11,7 @@ from manjira.catalogue.audio_versions import replace_song_audio
 from manjira.catalogue.models import Deity, Song
 from manjira.ingest.catalogue_values import apply_values
 from manjira.ingest.fields import fold_name
-from manjira.ingest.grouping import ALBUMS, MOVIES, CollectionResolver
+from manjira.ingest.grouping import IMPORTED_ALBUMS, IMPORTED_MOVIES, CollectionResolver
 from manjira.ingest.identity import MatchedSong, SongMatcher, get_source_path
 from manjira.ingest.models import ImportOutcome
 from manjira.ingest.preparation import PreparedSong
@@ -51,7 +51,7 @@ class SongWriter:
         self._matcher = SongMatcher()
         self._resolvers = [
             CollectionResolver(kind, overwrites_values=overwrites_collections)
-            for kind in (ALBUMS, MOVIES)
+            for kind in (IMPORTED_ALBUMS, IMPORTED_MOVIES)
         ]
 
     def write_songs(self, db: Session, songs: Sequence[PreparedSong]) -> list[WriteResult]:

@@ -5,8 +5,8 @@ from functools import lru_cache
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, literal, select, true, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import ColumnElement, select, true, tuple_
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from manjira.catalogue.lyrics import get_opening_line
@@ -21,6 +21,7 @@ from manjira.search.models import (
 from manjira.search.phonetic_keys import build_document_keys, build_phonetic_key
 from manjira.search.terms import build_document_terms
 from manjira.search.vocabulary import add_words
+from manjira.sql_filters import build_any_filter
 
 BATCH_SIZE = 1000
 
@@ -58,24 +59,24 @@ class _Document(TypedDict):
 
 
 def reindex_songs(db: Session, ids: Collection[UUID]) -> None:
-    _index_songs(db, _match_any(Song.id, ids))
+    _index_songs(db, build_any_filter(Song.id, ids))
 
 
 def reindex_albums(db: Session, ids: Collection[UUID]) -> None:
     """Reindex the albums and their songs."""
-    _index_collections(db, Album, AlbumSearchDocument, _match_any(Album.id, ids))
-    _index_songs(db, _match_any(Song.album_id, ids))
+    _index_collections(db, Album, AlbumSearchDocument, build_any_filter(Album.id, ids))
+    _index_songs(db, build_any_filter(Song.album_id, ids))
 
 
 def reindex_movies(db: Session, ids: Collection[UUID]) -> None:
     """Reindex the movies and their songs."""
-    _index_collections(db, Movie, MovieSearchDocument, _match_any(Movie.id, ids))
-    _index_songs(db, _match_any(Song.movie_id, ids))
+    _index_collections(db, Movie, MovieSearchDocument, build_any_filter(Movie.id, ids))
+    _index_songs(db, build_any_filter(Song.movie_id, ids))
 
 
 def reindex_deity(db: Session, ids: Collection[UUID]) -> None:
     """Reindex the songs of the deities. After deleting a deity, pass its songs to reindex_songs."""
-    _index_songs(db, _match_any(Song.deity_id, ids))
+    _index_songs(db, build_any_filter(Song.deity_id, ids))
 
 
 def reindex_catalogue(db: Session) -> None:
@@ -83,10 +84,6 @@ def reindex_catalogue(db: Session) -> None:
     _index_collections(db, Album, AlbumSearchDocument, true())
     _index_collections(db, Movie, MovieSearchDocument, true())
     _index_songs(db, true())
-
-
-def _match_any(column: SQLColumnExpression[Any], ids: Collection[UUID]) -> ColumnElement[bool]:
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def _index_songs(db: Session, condition: ColumnElement[bool]) -> None:

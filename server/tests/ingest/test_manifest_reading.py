@@ -44,6 +44,16 @@ def read_only_row(path):
             "utf-8",
             id="semicolons",
         ),
+        pytest.param(
+            ["file;title;language;year;notes, if any", "audio/a.mp3;जय गणेश, देवा;hi;2019;"],
+            "utf-8",
+            id="comma in a heading",
+        ),
+        pytest.param(
+            ['"Sandhya" songs', CLEAN_LINES[0], '"audio/a.mp3" , "जय गणेश, देवा" , hi, 2019'],
+            "utf-8",
+            id="text after a closing quote",
+        ),
         pytest.param([" File ,TITLE, Language,Year", CLEAN_LINES[1]], "utf-8", id="header case"),
         pytest.param(
             ["Songs; May, 2019", "", CLEAN_LINES[0], ",,,", CLEAN_LINES[1], ""],

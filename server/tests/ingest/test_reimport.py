@@ -75,6 +75,36 @@ def test_retagging_one_song_does_not_rename_its_album(tmp_path, song):
     assert fetch_row(Album, fetch_row(Song, song.id).album_id).title == "Prabhat"
 
 
+def test_renamed_untagged_file_and_directory_keep_their_song_and_album(tmp_path):
+    write_audio(tmp_path / "Sandya" / "Arti.mp3")
+    import_directory(tmp_path)
+    original_song = fetch_one()
+    (tmp_path / "Sandya" / "Arti.mp3").rename(tmp_path / "Sandya" / "Aarti.mp3")
+    (tmp_path / "Sandya").rename(tmp_path / "Sandhya")
+
+    import_directory(tmp_path)
+
+    assert (fetch_one().id, fetch_one().title) == (original_song.id, "Aarti")
+    assert (fetch_one(Album).id, fetch_one(Album).title) == (original_song.album_id, "Sandhya")
+
+
+def test_untagged_file_copied_to_another_album_is_another_song(tmp_path):
+    write_audio(tmp_path / "Sandhya" / "Aarti.mp3")
+    import_directory(tmp_path)
+    shutil.copytree(tmp_path / "Sandhya", tmp_path / "Prabhat")
+
+    assert import_directory(tmp_path / "Prabhat").outcome_counts == {"added": 1}
+
+
+def test_manifest_without_albums_finds_the_song_of_an_untagged_file(tmp_path):
+    write_audio(tmp_path / "Sandhya" / "Aarti.mp3")
+    import_directory(tmp_path)
+
+    import_lines(tmp_path, "file,title,singer", "Sandhya/Aarti.mp3,Aarti,Choir")
+
+    assert (fetch_one().singer, fetch_one().album_id) == ("Choir", fetch_one(Album).id)
+
+
 def test_moved_directory_keeps_its_songs_and_album(tmp_path, song):
     (tmp_path / "album").rename(tmp_path / "moved")
     write_audio(tmp_path / "moved" / "0.mp3", title="Dhun", album="Sandhya")

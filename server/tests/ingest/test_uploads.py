@@ -57,6 +57,14 @@ def wait_for_status(job_id, status):
     wait_until(lambda: fetch_row(UploadJob, job_id).status is status, timeout_sec=60)
 
 
+def test_numbered_file_uploaded_to_an_album_gets_its_track_number():
+    submit_song(save_file("10 Jagran.mp3"), album_id=create_test_album("Navratri").id)
+
+    process_next_job()
+
+    assert (fetch_one().track_number, fetch_one().title) == (10, "Jagran")
+
+
 @pytest.mark.parametrize("file_name", ["../../a.mp3", "C:\\Music\\a.mp3"])
 def test_file_name_does_not_choose_the_stored_path(file_name):
     saved_upload = save_file(file_name)
