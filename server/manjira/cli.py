@@ -5,8 +5,9 @@ import sys
 from typing import Annotated
 
 import typer
+from psycopg.errors import UndefinedColumn, UndefinedTable
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from manjira import worker
 from manjira.app import create_api
@@ -81,3 +82,7 @@ def main() -> None:
         )
     except OperationalError as error:
         sys.exit(f"The database at DATABASE_URL is unavailable: {error.orig}")
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
+            raise
+        sys.exit("The database schema is out of date; run `python -m manjira migrate`")

@@ -10,13 +10,19 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 MIN_SECRET_KEY_LENGTH = 32
 
 
+def _check_secret_key(secret_key: SecretStr) -> SecretStr:
+    if len(secret_key) < MIN_SECRET_KEY_LENGTH:
+        raise ValueError(f"must have at least {MIN_SECRET_KEY_LENGTH} characters")
+    return secret_key
+
+
 class Settings(BaseSettings):
     # Rejected values are credentials, so validation errors must not repeat them.
     model_config = SettingsConfigDict(frozen=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     redis_url: str = Field(pattern=r"^rediss?://")
-    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
+    secret_key: Annotated[SecretStr, AfterValidator(_check_secret_key)]
     media_directory: Annotated[Path, AfterValidator(Path.resolve)]
     public_url: Annotated[
         str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))

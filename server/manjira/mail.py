@@ -13,8 +13,15 @@ SMTP_TIMEOUT_SEC = 20
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 
 
+class RecipientError(OSError):
+    """The message cannot go to this address. Other messages are unaffected."""
+
+
 def send_mail(recipient: str, subject: str, text: str, html: str) -> None:
     """Send one message, or raise OSError, of which smtplib's and ssl's errors are subclasses."""
+    # The header parser would decode this as RFC 2047 text, into another address or an exception.
+    if "=?" in recipient:
+        raise RecipientError("recipient must not contain an encoded word")
     settings = get_settings()
     message = EmailMessage()
     message["From"] = settings.mail_from
@@ -38,4 +45,7 @@ def send_mail(recipient: str, subject: str, text: str, html: str) -> None:
             connection.starttls(context=tls_context)
         if url.username:
             connection.login(unquote(url.username), unquote(url.password or ""))
-        connection.send_message(message)
+        try:
+            connection.send_message(message)
+        except (smtplib.SMTPRecipientsRefused, smtplib.SMTPNotSupportedError) as error:
+            raise RecipientError(str(error)) from error

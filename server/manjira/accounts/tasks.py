@@ -4,7 +4,7 @@ from manjira.accounts import password_reset
 from manjira.accounts.sessions import delete_expired_sessions
 from manjira.config import get_settings
 from manjira.database import open_transaction
-from manjira.mail import send_mail
+from manjira.mail import RecipientError, send_mail
 from manjira.web.pages import templates
 from manjira.worker import register_periodic_task
 
@@ -24,8 +24,10 @@ def send_reset_mails() -> None:
             except OSError as error:
                 logger.warning("Reset mail for request %s postponed: %s", request.id, error)
                 password_reset.postpone_reset_request(request)
-                return
-            db.delete(request)
+                if not isinstance(error, RecipientError):
+                    return
+            else:
+                db.delete(request)
 
 
 @register_periodic_task(interval_sec=3600)

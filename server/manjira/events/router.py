@@ -8,13 +8,13 @@ a new token, and 1013 for a later attempt.
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import anyio
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import Interval, func, select, type_coerce
 from sqlalchemy.exc import SQLAlchemyError
 
 from manjira.accounts.dependencies import Listener
@@ -95,9 +95,8 @@ async def _forward_events(websocket: WebSocket, hub: EventHub, claims: TokenClai
 
 def _build_ready_event(claims: TokenClaims) -> Event:
     with Listener(claims.user_id, claims.session_id).open_reader() as db:
-        unchanged_for: timedelta | None = db.scalar(
-            select(func.now() - User.library_changed_at).where(User.id == claims.user_id)
-        )
+        elapsed = type_coerce(func.now() - User.library_changed_at, Interval)
+        unchanged_for = db.scalar(select(elapsed).where(User.id == claims.user_id))
     unchanged_sec = int(unchanged_for.total_seconds()) if unchanged_for else 0
     return Event(type=EventType.READY, library_unchanged_sec=unchanged_sec)
 

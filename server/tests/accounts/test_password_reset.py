@@ -5,10 +5,10 @@ import pytest
 from sqlalchemy import func, update
 
 from manjira.accounts import tasks
-from manjira.accounts.models import PasswordResetRequest, PasswordResetToken
+from manjira.accounts.models import PasswordResetRequest, PasswordResetToken, User
 from manjira.accounts.password_reset import create_reset_token
 from manjira.database import open_transaction
-from tests.support.factories import count_rows, fetch_row
+from tests.support.factories import count_rows, fetch_row, insert_row
 from tests.support.infrastructure import find_free_port, start_command, wait_until
 from tests.support.smtp_server import start_smtp_server
 
@@ -64,6 +64,17 @@ def test_unknown_email_gets_no_mail(client, inbox):
     tasks.send_reset_mails()
 
     assert (inbox.messages, count_rows(PasswordResetRequest)) == ([], 0)
+
+
+@pytest.mark.parametrize("email", ["=?utf-8?q??=@example.com", "राम@example.com"])
+def test_undeliverable_address_does_not_delay_other_mail(client, listener, inbox, email):
+    insert_row(User(email=email, display_name="Ram", password_hash="unused"))
+    request_reset(client, email)
+    request_reset(client, listener.email)
+
+    tasks.send_reset_mails()
+
+    assert [message["To"] for message in inbox.messages] == [listener.email]
 
 
 def test_mail_is_sent_once_smtp_returns(client, listener, inbox, set_environment):
