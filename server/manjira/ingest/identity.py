@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from pathlib import Path
 from uuid import UUID, uuid4
 
 from sqlalchemy import or_, select
@@ -11,8 +10,8 @@ from sqlalchemy.orm import Session
 
 from manjira.catalogue.models import Song
 from manjira.ingest.catalogue_values import lock_items
-from manjira.ingest.fields import fold_name
-from manjira.ingest.models import ImportedSong, SourceFile
+from manjira.ingest.imported_files import ImportedFileIndex
+from manjira.ingest.models import ImportedSong
 from manjira.ingest.preparation import PreparedSong
 from manjira.sql_filters import build_any_filter
 
@@ -49,9 +48,9 @@ class SongMatcher:
     def match_songs(self, db: Session, songs: Sequence[PreparedSong]) -> list[MatchedSong]:
         records = self._find_records(db, songs)
         unmatched = [song for song, record in zip(songs, records, strict=True) if record is None]
-        same_file_records = _fetch_same_file_records(db, unmatched)
+        imported_files = ImportedFileIndex(db, unmatched)
         records = [
-            record or self._claim_first(same_file_records[song.item.label])
+            record or self._claim_first(imported_files.find_records(song))
             for song, record in zip(songs, records, strict=True)
         ]
         rows_by_id = lock_items(db, Song, (record.song_id for record in records if record))
@@ -111,45 +110,3 @@ class SongMatcher:
                 self._claimed_song_ids.add(record.song_id)
                 return record
         return None
-
-
-def _fetch_same_file_records(
-    db: Session, songs: Sequence[PreparedSong]
-) -> defaultdict[str, list[ImportedSong]]:
-    """Return, by item label, the songs that a directory import made from the item's very file.
-
-    An untagged file takes its titles from its path, so `name_key` does not recognise it after a
-    move, or in a manifest that names no album.
-    """
-    records_by_label = defaultdict[str, list[ImportedSong]](list)
-    if not songs:
-        return records_by_label
-    rows = db.execute(
-        select(ImportedSong, Song.title, SourceFile.size_bytes, SourceFile.modified_ns)
-        .join(Song, Song.id == ImportedSong.song_id)
-        .join(SourceFile, SourceFile.path == ImportedSong.source_path)
-        .where(build_any_filter(SourceFile.modified_ns, [s.file_state.modified_ns for s in songs]))
-        .order_by(ImportedSong.song_id)
-    )
-    rows_by_file = defaultdict(list)
-    for record, title, size_bytes, modified_ns in rows:
-        rows_by_file[size_bytes, modified_ns, record.audio_hash].append((record, title))
-    for song in songs:
-        state = song.file_state
-        for record, title in rows_by_file[state.size_bytes, state.modified_ns, state.audio_hash]:
-            if _is_moved(song, record) or _is_restated(song, record, title):
-                records_by_label[song.item.label].append(record)
-    return records_by_label
-
-
-def _is_moved(song: PreparedSong, record: ImportedSong) -> bool:
-    return get_source_path(song) is not None and not Path(str(record.source_path)).exists()
-
-
-def _is_restated(song: PreparedSong, record: ImportedSong, title: str) -> bool:
-    return (
-        "album" not in song.values
-        and record.external_id is None
-        and record.source_path == str(song.item.audio_path)
-        and fold_name(title) == fold_name(song.values["title"])
-    )
