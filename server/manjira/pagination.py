@@ -41,7 +41,9 @@ class KeysetQuery:
         *,
         is_descending: bool = False,
     ) -> None:
-        keys: list[Label[Any]] = [column.label(f"cursor_{index}") for index, column in enumerate(sort_columns)]
+        keys: list[Label[Any]] = [
+            column.label(f"cursor_{index}") for index, column in enumerate(sort_columns)
+        ]
         self._key_names = [key.name for key in keys]
         value_types = tuple(_CURSOR_VALUE_TYPES[key.type.python_type] for key in keys)
         self._cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
