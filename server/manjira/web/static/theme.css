@@ -56,6 +56,7 @@ body {
   font:
     1rem/1.5 'Hanken Grotesk',
     system-ui,
+    'Noto Sans Tamil',
     sans-serif;
 }
 
