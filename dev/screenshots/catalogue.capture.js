@@ -50,7 +50,7 @@ test('search', async ({ seededApp: page, capture }) => {
   await enterQuery(page, 'uruvai aruvai');
   await waitForText(page, /^Uruvai Aruvai/);
   await capture('search-tamil');
-  await enterQuery(page, 'krishna');
+  await enterQuery(page, 'aarti');
   await selectTab(page, /^Albums [1-9]/);
   await capture('search-albums');
   await enterQuery(page, 'zzqxk');

@@ -4,6 +4,7 @@ import { PlayAllButton } from '../components/songs/PlayAllButton';
 import { SongListLayout } from '../components/songs/SongListLayout';
 import { ArtworkBackdrop } from '../components/ui/ArtworkBackdrop';
 import { EmptyState } from '../components/ui/EmptyState';
+import { PageTitle } from '../components/ui/PageTitle';
 import { useFavourites } from '../hooks/useFavourites';
 import { useFindSongAction } from '../hooks/useFindSongAction';
 import { libraryStrings } from '../strings/library';
@@ -34,17 +35,21 @@ export function FavouritesScreen() {
       query={query}
       errorTitle={strings.errorTitle}
       header={
-        <DetailHeader
-          artwork={
-            <FavouritesCover size={sizes.detailArtwork} hasSongs={hasSongs} />
-          }
-          title={strings.title}
-          details={hasSongs && formatSongListSummary(songs)}
-        >
-          {hasSongs && (
-            <PlayAllButton songs={songs} sourceTitle={strings.title} />
-          )}
-        </DetailHeader>
+        songs?.length === 0 ? (
+          <PageTitle title={strings.title} />
+        ) : (
+          <DetailHeader
+            artwork={
+              <FavouritesCover size={sizes.detailArtwork} hasSongs={hasSongs} />
+            }
+            title={strings.title}
+            details={hasSongs && formatSongListSummary(songs)}
+          >
+            {hasSongs && (
+              <PlayAllButton songs={songs} sourceTitle={strings.title} />
+            )}
+          </DetailHeader>
+        )
       }
       empty={
         <EmptyState

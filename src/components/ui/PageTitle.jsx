@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    paddingTop: 6,
     paddingBottom: spacing.md,
   },
   text: { flexShrink: 1 },
