@@ -50,7 +50,7 @@ export function createFakeNetwork(initialState) {
   };
 }
 
-export function createFakeAppState() {
+function createFakeAppState() {
   const { emit, subscribe } = createEmitter();
   let isActive = true;
   return {

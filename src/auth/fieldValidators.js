@@ -1,6 +1,6 @@
 import { accountStrings } from '../strings/accounts';
 
-export const MAX_DISPLAY_NAME_LENGTH = 60;
+const MAX_DISPLAY_NAME_LENGTH = 60;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 64;
 

@@ -1,7 +1,7 @@
 import { ApiError } from '../api/ApiError';
 
 // The player sends range requests with the token that a song started with, so the margin must outlast a long song.
-export const STREAM_TOKEN_RENEWAL_MARGIN_MS = 3 * 60 * 60 * 1000;
+const STREAM_TOKEN_RENEWAL_MARGIN_MS = 3 * 60 * 60 * 1000;
 
 export const createSignedOutError = () =>
   new ApiError({

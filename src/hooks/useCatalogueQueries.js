@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
 
-export const NEW_SONG_COUNT = 20;
+const NEW_SONG_COUNT = 20;
 export const TOP_RATED_PREVIEW_COUNT = 10;
 export const TOP_RATED_COUNT = 50;
 export const PAGE_SIZE = 40;

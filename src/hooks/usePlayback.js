@@ -15,8 +15,3 @@ export function useCurrentSong() {
 export function useIsCurrentSong(songId) {
   return usePlayback(state => getCurrentEntry(state)?.song.id === songId);
 }
-
-/** Re-renders on every progress event unless `selector` narrows the value. */
-export function usePlaybackProgress(selector) {
-  return useStore(useServices().playback.progressStore, selector);
-}

@@ -2,7 +2,7 @@ import { usePreference } from './usePreference';
 import { isSearchable } from './useSearchQuery';
 import { useServices } from './useServices';
 
-export const MAX_RECENT_SEARCH_COUNT = 8;
+const MAX_RECENT_SEARCH_COUNT = 8;
 
 export function useRecentSearches() {
   const { preferences } = useServices();

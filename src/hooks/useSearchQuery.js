@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
-export const MIN_SEARCH_LENGTH = 2;
+const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 200;
 export const SEARCH_DEBOUNCE_MS = 300;
 

@@ -8,7 +8,7 @@ const PREFETCH_DEADLINE_SEC = 20;
 const SAFE_BUFFER_SEC = 15;
 
 /** Until the deadline, the next song waits for the current one to have a safe buffer. */
-export function isPrefetchDue({ positionSec, bufferedSec, durationSec }) {
+function isPrefetchDue({ positionSec, bufferedSec, durationSec }) {
   const remainingSec = durationSec - positionSec;
   return (
     remainingSec <= PREFETCH_DEADLINE_SEC ||
