@@ -10,12 +10,14 @@ import { useTabBarLayout } from '../navigation/useTabBarLayout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FloatingSurface } from './FloatingSurface';
+import { useIsLargeText } from './useIsLargeText';
 
 const TOAST_DURATION_MS = 2000;
 const ACTION_TOAST_DURATION_MS = 5000;
 
 function Toast({ message: { message, action } }) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const tabBarHeight = useTabBarLayout(layout =>
     layout.isVisible ? layout.height : 0,
   );
@@ -25,7 +27,10 @@ function Toast({ message: { message, action } }) {
     <View style={[styles.container, { paddingBottom: bottomOffset }]}>
       <FloatingSurface
         role="alert"
-        style={[styles.toast, action && styles.actionToast]}
+        style={[
+          styles.toast,
+          action && (isLargeText ? styles.stackedToast : styles.actionToast),
+        ]}
       >
         <AppText variant="chip" style={styles.message}>
           {message}
@@ -97,5 +102,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   actionToast: { paddingRight: spacing.md },
+  stackedToast: { flexDirection: 'column', gap: 0 },
   message: { flexShrink: 1, paddingVertical: spacing.sm },
 });
