@@ -114,3 +114,22 @@ test('a restart after a render error does not stop the music', async () => {
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   expect(platform.audioPlayer.state.isPlaying).toBe(true);
 });
+
+test('a restart discards a cached response that cannot be rendered', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  registerCleanup(() => consoleError.mockRestore());
+  const services = createTestServices();
+  services.fakeApi.state.songs.push(buildSong({ title: 'Aarti' }));
+  renderApp(services);
+  await screen.findByText('Aarti');
+  await runAction(() =>
+    services.queryClient.setQueriesData({ queryKey: ['catalogue'] }, [null]),
+  );
+  const restartButton = await screen.findByRole('button', {
+    name: 'Restart Manjira',
+  });
+
+  await runAction(() => fireEvent.press(restartButton));
+
+  expect(await screen.findByText('Aarti')).toBeOnTheScreen();
+});

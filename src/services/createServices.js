@@ -10,6 +10,7 @@ import { createSongDetailsApi } from '../api/songDetails';
 import { createStreamsApi } from '../api/streams';
 import { createSession } from '../auth/session';
 import { createPlaybackController } from '../playback/controller';
+import { clearCatalogueQueries } from '../storage/cataloguePersistence';
 import { createJsonStorage } from '../storage/jsonStorage';
 import { createLibraryService } from '../sync/libraryService';
 import { createNetworkStore } from './networkStore';
@@ -86,5 +87,6 @@ export function createServices({ platformAdapters: platform, apiBaseUrl }) {
     overlays,
     playback,
     library,
+    clearCatalogueCache: () => clearCatalogueQueries({ queryClient, storage }),
   };
 }

@@ -1,4 +1,5 @@
 import { CATALOGUE_MAX_AGE_MS, createCatalogueCache } from './catalogueCache';
+import { CATALOGUE_KEY_PREFIX } from './keys';
 
 export const MAX_PERSISTED_PAGE_COUNT = 5;
 
@@ -9,6 +10,12 @@ function truncatePages(data) {
         pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
       }
     : data;
+}
+
+/** Drops every catalogue response from memory and disk. The index keeps stale entries until they expire. */
+export function clearCatalogueQueries({ queryClient, storage }) {
+  storage.listKeys(CATALOGUE_KEY_PREFIX).forEach(storage.remove);
+  queryClient.removeQueries({ queryKey: ['catalogue'] });
 }
 
 /**

@@ -15,8 +15,10 @@ export const USER_KEY_PREFIX = 'user.';
 /** An outbox outlives an expired session, so that its changes sync when the same user returns. */
 export const buildOutboxKey = userId => `outbox.v1.${userId}`;
 
+export const CATALOGUE_KEY_PREFIX = `${USER_KEY_PREFIX}catalogue.v1.`;
+
 export const buildCatalogueKey = (userId, queryHash) =>
-  `${USER_KEY_PREFIX}catalogue.v1.${userId}.${queryHash}`;
+  `${CATALOGUE_KEY_PREFIX}${userId}.${queryHash}`;
 
 export const buildLibraryKeyPrefix = userId =>
   `${USER_KEY_PREFIX}library.v1.${userId}.`;
