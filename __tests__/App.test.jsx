@@ -123,7 +123,10 @@ test('a restart discards a cached response that cannot be rendered', async () =>
   renderApp(services);
   await screen.findByText('Aarti');
   await runAction(() =>
-    services.queryClient.setQueriesData({ queryKey: ['catalogue'] }, [null]),
+    services.queryClient.setQueriesData(
+      { queryKey: ['catalogue', 'newSongs'] },
+      { items: [null] },
+    ),
   );
   const restartButton = await screen.findByRole('button', {
     name: 'Restart Manjira',
