@@ -62,8 +62,8 @@ export function SongCardList({ title, songs }) {
           <SongCard song={item} onPress={playFromSong} />
         )}
         // A small render window keeps off-screen artwork from competing with audio for bandwidth.
-        initialNumToRender={VISIBLE_CARD_COUNT}
-        windowSize={3}
+        initialNumToRender={VISIBLE_CARD_COUNT + 1}
+        windowSize={2}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.cards}
       />
