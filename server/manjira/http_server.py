@@ -1,6 +1,7 @@
 """The uvicorn configuration."""
 
 import logging
+import os
 from copy import deepcopy
 from typing import Any
 
@@ -37,6 +38,9 @@ def build_log_config() -> dict[str, Any]:
 
 
 def run_http_server(app_factory_path: str, **uvicorn_options: Any) -> None:  # noqa: ANN401
+    # With an arena for each thread, glibc's heap fragments and grows while audio is streamed. glibc
+    # reads this at start-up, so it reaches the worker processes but not this one.
+    os.environ.setdefault("MALLOC_ARENA_MAX", "1")
     uvicorn.run(
         app_factory_path,
         factory=True,
