@@ -73,8 +73,8 @@ function printAddresses() {
   console.log(`
 Manjira is running. Ctrl-C stops it.
 
-  App preview  http://localhost:${PORTS.metro}/index.html  ${listener.email} / ${listener.password}
-  Console      http://localhost:${PORTS.api}/console     ${operator.email} / ${operator.password}
+  App preview  http://localhost:${PORTS.metro}          ${listener.email} / ${listener.password}
+  Console      http://localhost:${PORTS.api}/console  ${operator.email} / ${operator.password}
   API          http://localhost:${PORTS.api}
   Mail inbox   http://localhost:${PORTS.inbox}
 `);

@@ -7,7 +7,7 @@ const { startPrivateStack } = require('../../dev/runner/privateStack');
 function describeDevelopmentStack() {
   return {
     apiUrl: `http://localhost:${PORTS.api}`,
-    previewUrl: `http://localhost:${PORTS.metro}/index.html`,
+    previewUrl: `http://localhost:${PORTS.metro}/`,
     inboxUrl: `http://localhost:${PORTS.inbox}`,
     env: buildServerEnvironment(),
   };

@@ -85,6 +85,9 @@ def run_worker(encoding_concurrency: int | None) -> None:
             time.sleep(CONSUMER_POLL_INTERVAL_SEC)
         sys.exit("A queue consumer exited")
     finally:
+        # A second signal would otherwise abandon the consumers in the middle of their shutdown.
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(signal_number, signal.SIG_IGN)
         for consumer in consumers:
             consumer.terminate()
         for consumer in consumers:
